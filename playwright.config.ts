@@ -1,0 +1,30 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./e2e/support/find-chromium";
+
+const PORT = 4173;
+
+export default defineConfig({
+  testDir: "e2e",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  use: {
+    baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    timezoneId: "Europe/Berlin",
+    launchOptions: { executablePath: findChromium() },
+  },
+  // PREVIEW_URL selects a running preview, such as the one of `npm run dev`.
+  webServer: process.env.PREVIEW_URL
+    ? undefined
+    : {
+        command: `serve --single --no-request-logging --listen tcp://localhost:${PORT} dev/dist`,
+        port: PORT,
+        env: { NO_UPDATE_CHECK: "1" },
+      },
+});

@@ -1,0 +1,20 @@
+import { z } from "zod";
+
+import { idSchema, nameSchema, timestampSchema } from "./field-schemas";
+
+export const dimensionSchema = z.number();
+
+export const terrariumSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  widthCm: dimensionSchema.optional(),
+  depthCm: dimensionSchema.optional(),
+  heightCm: dimensionSchema.optional(),
+  notes: z.string().optional(),
+  /** Relative to the document directory. */
+  photoUri: z.string().optional(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type Terrarium = z.infer<typeof terrariumSchema>;

@@ -1,0 +1,32 @@
+export const form = {
+  date: "Date",
+  time: "Time",
+  notSet: "Not set",
+  note: "Note",
+  notePlaceholder: "Anything worth remembering",
+  decrease: "Decrease {{label}}",
+  increase: "Increase {{label}}",
+  search: "Search",
+  noMatch: "Nothing matches that search.",
+  characterCount: "{{count}} of {{maxLength}} characters",
+  hasErrors: "Check the marked fields, then save again.",
+  saveFailed:
+    "This could not be saved. Your entries are still here, so check the phone's free space and try again.",
+  discardTitle: "Discard your changes?",
+  discardMessage: "What you entered has not been saved.",
+  discardConfirm: "Discard",
+  discardCancel: "Keep editing",
+  deleteEvent: "Delete entry",
+  deleteEventTitle: "Delete this entry?",
+  deleteEventMessage: "It is removed from the timeline for good.",
+  errors: {
+    nameRequired: "Enter a name.",
+    tooLong: "Use at most {{maxLength}} characters.",
+    integerRange: "Enter a whole number from {{min}} to {{max}}.",
+    positiveNumber: "Enter a number above 0.",
+    ambiguousNumber:
+      "“{{text}}” could mean {{grouped}} or {{decimal}}. Type {{grouped}} without a separator, or {{unambiguousDecimal}}.",
+    futureTime: "This is in the future. Choose a time that has passed.",
+    futureDate: "This is in the future. Choose today or an earlier date.",
+  },
+} as const;

@@ -1,0 +1,11 @@
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
+export type SharedFileType = "json" | "pdf" | "png";
+
+export interface Sharing {
+  /** Opens the share sheet. Resolves when it closes, after a cancellation too. */
+  shareFile(uri: string, type: SharedFileType): Promise<void>;
+  /** Writes a mounted view to a PNG file named `fileName` and returns its URI. */
+  captureView(viewRef: RefObject<View | null>, fileName: string): Promise<string>;
+}

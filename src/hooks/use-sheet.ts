@@ -1,0 +1,31 @@
+import { useRef, useState } from "react";
+import { Keyboard, Platform } from "react-native";
+
+export type SheetController = ReturnType<typeof useSheet>;
+
+export function useSheet() {
+  const [isOpen, setIsOpen] = useState(false);
+  const pendingActionRef = useRef<() => void>(undefined);
+
+  return {
+    isOpen,
+    open() {
+      Keyboard.dismiss();
+      setIsOpen(true);
+    },
+    close() {
+      setIsOpen(false);
+    },
+    /** Use for an `action` that presents anything: iOS cannot present while it is dismissing. */
+    closeAndRun(action: () => void) {
+      setIsOpen(false);
+      if (Platform.OS === "ios") pendingActionRef.current = action;
+      else action();
+    },
+    handleDismiss() {
+      const action = pendingActionRef.current;
+      pendingActionRef.current = undefined;
+      action?.();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { Page } from "@playwright/test";
+
+/** Sunday 10 January 2027, 17:40 in Berlin. */
+const START_TIME = "2027-01-10T17:40:00+01:00";
+
+/** Opens `url` with the page's clock running from `time`. `?sample` loads the sample collection. */
+export async function openPreview(page: Page, url = "/", time = START_TIME) {
+  await page.clock.setSystemTime(new Date(time));
+  await page.goto(url);
+  await page.getByRole("heading").first().waitFor();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole("button", { name, exact: true }).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole("tab", { name }).click();
+}
+
+export async function fillField(page: Page, label: string, text: string) {
+  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export function getPendingReminders(page: Page) {
+  return page.evaluate(() => window.preview.getPendingReminders());
+}

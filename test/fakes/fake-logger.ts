@@ -1,0 +1,7 @@
+export function createFakeLogger() {
+  const entries: { message: string; error: unknown }[] = [];
+  return {
+    entries,
+    logError: (message: string, error: unknown) => void entries.push({ message, error }),
+  };
+}

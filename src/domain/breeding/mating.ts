@@ -1,0 +1,35 @@
+import type { Animal } from "../animal";
+import type { MatingEvent } from "../event";
+
+export type AnimalsById = ReadonlyMap<string, Animal>;
+
+export type Participants = Pick<MatingEvent, "animalId" | "partnerAnimalId" | "partnerName">;
+
+/** The other participant of a mating. `animal` is absent for a partner outside the collection. */
+export type Partner = { animal: Animal | undefined; name: string | undefined };
+
+/**
+ * Returns the participant that the expected lay belongs to: the female, otherwise the one that is
+ * not male, otherwise the animal that `mating` was logged on.
+ */
+export function findMother(mating: Participants, animalsById: AnimalsById): Animal | undefined {
+  const participants = [mating.animalId, mating.partnerAnimalId].flatMap(
+    (id) => animalsById.get(id ?? "") ?? [],
+  );
+  return (
+    participants.find(({ sex }) => sex === "female") ??
+    participants.find(({ sex }) => sex !== "male") ??
+    participants[0]
+  );
+}
+
+/** Returns the partner of `animalId`, which can be either participant of `mating`. */
+export function getPartner(
+  mating: Participants,
+  animalId: string,
+  animalsById: AnimalsById,
+): Partner {
+  const partnerId = mating.animalId === animalId ? mating.partnerAnimalId : mating.animalId;
+  const animal = partnerId === animalId ? undefined : animalsById.get(partnerId ?? "");
+  return { animal, name: animal?.name ?? mating.partnerName };
+}

@@ -13,6 +13,8 @@ const ESM_PACKAGES = [
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform[SCRIPT_PATTERN];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  const scriptTransform = [transformer, { ...options, caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -23,12 +25,7 @@ function createProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
     ),
-    transform: {
-      [SCRIPT_PATTERN]: [
-        transformer,
-        { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
-      ],
-    },
+    transform: { [SCRIPT_PATTERN]: scriptTransform, "\\.mjs$": scriptTransform },
   };
 }
 

@@ -24,6 +24,8 @@ const SILHOUETTES = {
   turtle,
 };
 
+export const SILHOUETTE_GROUPS = Object.keys(SILHOUETTES) as SpeciesGroup[];
+
 /** Returns an SVG document of the silhouette of `group`, filled with `currentColor`. */
 export function getSilhouetteSvg(group: SpeciesGroup): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512">${SILHOUETTES[group].body}</svg>`;

@@ -26,6 +26,8 @@ export type CodeScannerProps = {
   isTorchOn: boolean;
   /** Called repeatedly while a code is in view. */
   onScan(text: string): void;
+  /** Called when the camera fails to start. */
+  onError(error: Error): void;
 };
 
 /** Views that only a phone can draw. */

@@ -32,9 +32,16 @@ function DateTimeInput({ label, value, onChange, children }: DateTimeInputProps)
   );
 }
 
-/** Takes the content of a code as text. */
-function CodeScanner({ isTorchOn, onScan }: CodeScannerProps) {
-  return <TextInput testID="code-scanner" aria-selected={isTorchOn} onChangeText={onScan} />;
+/** Takes the content of a code as text. A blur event simulates a camera failure. */
+function CodeScanner({ isTorchOn, onScan, onError }: CodeScannerProps) {
+  return (
+    <TextInput
+      testID="code-scanner"
+      aria-selected={isTorchOn}
+      onChangeText={onScan}
+      onBlur={() => onError(new Error("Simulated camera failure"))}
+    />
+  );
 }
 
 export const fakeViews: Views = { TabNavigator, DateTimeInput, CodeScanner };

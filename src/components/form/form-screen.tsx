@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { SheetHeader, type SheetHeaderProps } from "@/components/ui/sheet-header";
+import { SaveLockContext } from "@/hooks/forms/save-lock-context";
 import type { FormController } from "@/hooks/forms/use-record-form";
 import { goBack } from "@/hooks/navigation";
 import { t } from "@/i18n";
@@ -23,6 +24,7 @@ type FormScreenProps = SheetHeaderProps & {
 /** The frame of a modal form. Save stays above the keyboard. */
 export function FormScreen({ form, saveLabel, children, ...headerProps }: FormScreenProps) {
   const insets = useSafeAreaInsets();
+  const [isSaveLocked, setIsSaveLocked] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   // iOS presents a form as a page sheet, which starts below the status bar.
   const topInset = Platform.OS === "ios" ? 0 : insets.top;
@@ -37,7 +39,9 @@ export function FormScreen({ form, saveLabel, children, ...headerProps }: FormSc
         bottomOffset={footerHeight + FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="gap-3 px-4 pb-6">{children}</View>
+        <View className="gap-3 px-4 pb-6">
+          <SaveLockContext value={setIsSaveLocked}>{children}</SaveLockContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
@@ -48,7 +52,7 @@ export function FormScreen({ form, saveLabel, children, ...headerProps }: FormSc
           {form.status === "failed" && <FieldError message={t("form.saveFailed")} />}
           <Button
             label={saveLabel ?? t("common.save")}
-            isBusy={form.status === "saving"}
+            isBusy={form.status === "saving" || isSaveLocked}
             onPress={form.submit}
           />
         </View>

@@ -7,6 +7,8 @@ import { getSilhouetteSvg } from "@/constants/silhouettes";
 import type { ArtworkColors } from "@/constants/theme";
 import type { SpeciesGroup } from "@/domain/species";
 
+import { Icon } from "./icon";
+
 /** Below this silhouette size the scales are too small to see. */
 const MIN_PATTERN_SIZE = 48;
 const SCALE_PATH = "M0 0a11 11 0 0 0 22 0M-11 11a11 11 0 0 0 22 0a11 11 0 0 0 22 0";
@@ -48,6 +50,9 @@ export function Artwork({ colors, groups, silhouetteSize, topInset = 0 }: Artwor
         className="flex-1 flex-row items-center justify-center gap-3"
         style={{ paddingTop: topInset }}
       >
+        {groups.length === 0 && (
+          <Icon name="terrarium" size={silhouetteSize * 0.75} color={colors.silhouette} />
+        )}
         {groups.map((group, index) => (
           <SvgXml
             key={index}

@@ -6,7 +6,7 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { TINT_CLASSES, type TintTone } from "./tints";
 
-type BadgeProps = { label: string; tone?: TintTone; icon?: IconName };
+export type BadgeProps = { label: string; tone?: TintTone; icon?: IconName };
 
 /** Sizes to its content inside a `flex-row` parent. */
 export function Badge({ label, tone = "secondary", icon }: BadgeProps) {

@@ -34,11 +34,15 @@ export function useRecordForm<Draft extends FieldValues, Values>({
 }: RecordFormOptions<Draft, Values>) {
   const { dialogs } = useServices();
   const runAction = useAction();
-  const { control, handleSubmit, setValue, getValues } = useForm<Draft, unknown, Values>({
+  const { control, handleSubmit, setValue, getValues, subscribe, trigger } = useForm<
+    Draft,
+    unknown,
+    Values
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { isDirty, errors } = useFormState({ control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control });
   const [commitStatus, setCommitStatus] = useState<"editing" | "saving" | "failed">("editing");
   // Navigation waits for the render that lifts the removal guard.
   const [exit, setExit] = useState<{ navigate(): void }>();
@@ -56,6 +60,12 @@ export function useRecordForm<Draft extends FieldValues, Values>({
   });
 
   useEffect(() => exit?.navigate(), [exit]);
+
+  // react-hook-form revalidates only the changed field, but a rule can span several fields.
+  useEffect(() => {
+    if (!isSubmitted) return;
+    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
 
   /** Runs `commit` and closes the form. Calls after the first are ignored unless it failed. */
   async function commitAndClose(commit: Commit): Promise<void> {

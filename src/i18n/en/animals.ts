@@ -1,1 +1,42 @@
-export const animals = {} as const;
+export const animals = {
+  add: "Add animal",
+  showGrid: "Show as a grid",
+  showList: "Show as a list",
+  searchPlaceholder: "Name, species or terrarium",
+  filter: { active: "In my care", sold: "Sold", deceased: "Deceased" },
+  emptyTitle: "No animals yet",
+  emptyMessage: "Add your first animal and Mossback will remind you when it is time to feed.",
+  noMatchTitle: "No animals match",
+  noMatchMessage: "Try another name, species or terrarium.",
+  clearSearch: "Show all animals",
+  noneActiveTitle: "No animals in your care",
+  noneActiveMessage:
+    "Sold and deceased animals keep their history. Choose a filter above to see them.",
+  refusedCount_one: "Refused once",
+  refusedCount_other: "Refused {{count}} times",
+  age: {
+    days_one: "{{count}} day old",
+    days_other: "{{count}} days old",
+    months: "{{count}} months old",
+    years: "{{count}} years old",
+  },
+  detail: {
+    nextFeeding: "Next feeding",
+    paused: "Paused",
+    noSchedule: "None",
+    noScheduleHint: "Edit to set a schedule",
+    remindersOff: "Reminders off",
+    qrCode: "QR code",
+    exportPdf: "Export PDF",
+    openTerrarium: "Open terrarium {{name}}",
+    pause: "Pause feeding",
+    changePause: "Change the pause",
+    pauseMessage: "No feeding reminders until then.",
+    resume: "Resume",
+    delete: "Delete animal",
+    deleteTitle: "Delete {{name}}?",
+    deleteMessage:
+      "Its history, photo and reminders are deleted for good. To keep the history, mark it as sold or deceased instead.",
+    deleteClutch: "This also deletes the open clutch laid on {{date}}.",
+  },
+} as const;

@@ -1,1 +1,7 @@
-export const settings = {} as const;
+export const settings = {
+  units: "Units",
+  weightUnit: "Weight unit",
+  app: "App",
+  about: "About Mossback",
+  aboutHint: "Version, privacy and credits",
+} as const;

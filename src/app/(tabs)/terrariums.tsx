@@ -1,0 +1,1 @@
+export { TerrariumsScreen as default } from "@/components/terrariums/terrariums-screen";

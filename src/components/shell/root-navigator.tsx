@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { useInitialLink } from "@/hooks/labels/use-initial-link";
+import { useReminderResponses } from "@/hooks/reminders/use-reminder-responses";
+import { useSettings } from "@/hooks/use-collection";
+import { useIsDarkMode, useThemeColors } from "@/hooks/use-theme";
+
+/** The routes that render a `FormScreen`. */
+const FORM_ROUTE_NAMES = new Set([
+  "animal/new",
+  "animal/[id]/edit",
+  "animal/[id]/pause",
+  "animal/[id]/log/[type]",
+  "animal/[id]/event/[eventId]",
+  "animal/[id]/hatch/[eventId]",
+  "terrarium/new",
+  "terrarium/[id]/edit",
+]);
+
+function useNavigationTheme() {
+  const baseTheme = useIsDarkMode() ? DarkTheme : DefaultTheme;
+  const colors = useThemeColors();
+  return {
+    ...baseTheme,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.panel,
+      text: colors.primary,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const { onboardingDone } = useSettings();
+  const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
+  useReminderResponses();
+  useInitialLink();
+
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          presentation: FORM_ROUTE_NAMES.has(route.name) ? "modal" : "card",
+          animation: isMotionReduced ? "fade" : "default",
+        })}
+      >
+        <Stack.Protected guard={onboardingDone} redirectTo={{ name: "welcome" }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboardingDone} redirectTo={{ name: "(tabs)" }}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

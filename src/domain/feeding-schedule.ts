@@ -7,7 +7,13 @@ import {
   type ClockTime,
   type LocalDate,
 } from "./dates";
-import { filterEventsByType, getEventDate, type CareEvent } from "./event";
+import {
+  filterEventsByType,
+  getEventDate,
+  sortEvents,
+  type CareEvent,
+  type FeedingEvent,
+} from "./event";
 
 export const DEFAULT_RETRY_DAYS = 1;
 
@@ -76,12 +82,36 @@ export function deriveSchedule(animal: Animal, now: Date): Animal {
 }
 
 /** Returns whether an edit from `previous` to `next` sets, changes or reactivates the schedule. */
-export function hasScheduleChanged(previous: Animal, next: Animal): boolean {
+function hasScheduleChanged(previous: Animal, next: Animal): boolean {
   return (
     previous.feedIntervalDays !== next.feedIntervalDays ||
     previous.feedTime !== next.feedTime ||
     previous.status !== next.status
   );
+}
+
+/** Returns `animal` with `changes`. A changed schedule evaluates its `firstFeedDate` again. */
+export function applyAnimalEdit(animal: Animal, changes: Partial<Animal>): Animal {
+  const edited = { ...animal, ...changes };
+  return hasScheduleChanged(animal, edited) ? { ...edited, firstFeedDate: undefined } : edited;
+}
+
+/** Returns whether logging `feeding` clears `pausedUntil`. */
+export function endsPause(feeding: FeedingEvent, today: LocalDate): boolean {
+  return !feeding.refused && getEventDate(feeding) === today;
+}
+
+/** Returns the summary of `events`, oldest first, once `feeding` is inserted or replaced. */
+export function summarizeWithFeeding(
+  events: readonly CareEvent[],
+  feeding: FeedingEvent,
+): FeedingSummary {
+  // Events before the newest other accepted feeding have no effect, so they are not sorted again.
+  const startIndex = events.findLastIndex(
+    (event) => event.type === "feeding" && !event.refused && event.id !== feeding.id,
+  );
+  const otherEvents = events.slice(Math.max(0, startIndex)).filter(({ id }) => id !== feeding.id);
+  return summarizeFeedings(sortEvents([...otherEvents, feeding]));
 }
 
 /** Returns the `retryDays` of a new refusal: during a run of refusals, the last choice repeats. */

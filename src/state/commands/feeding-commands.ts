@@ -1,8 +1,9 @@
 import type { Animal } from "@/domain/animal";
 import { indexById } from "@/domain/collection";
 import { toLocalDate, toTimestamp, type LocalDate } from "@/domain/dates";
-import { getEventDate, type FeedingEvent } from "@/domain/event";
-import { getRetryDays } from "@/domain/feeding-schedule";
+import type { CareEvent, FeedingEvent } from "@/domain/event";
+import { hasNewFeeding } from "@/domain/feeding-list";
+import { endsPause, getRetryDays } from "@/domain/feeding-schedule";
 import { isDue } from "@/domain/feeding-status";
 
 import type { Store } from "../store";
@@ -11,24 +12,17 @@ import { getAnimal } from "./get-animal";
 
 export type FeedingOutcome = "ate" | "refused";
 
-/** What `undoFeedings` needs to reverse one feeding. */
-export type LoggedFeeding = { event: FeedingEvent; clearedPausedUntil: LocalDate | undefined };
-
 /** Stores new `events` in one transaction. An accepted feeding dated today ends a pause. */
-export function logFeedings(store: Store, events: readonly FeedingEvent[]): LoggedFeeding[] {
+export function logFeedings(store: Store, events: readonly FeedingEvent[]): void {
   const today = toLocalDate(new Date());
-  const loggedFeedings = events.map((event) => {
-    const endsPause = !event.refused && getEventDate(event) === today;
-    return {
-      event,
-      clearedPausedUntil: endsPause ? getAnimal(store, event.animalId).pausedUntil : undefined,
-    };
-  });
-  const savedAnimals = loggedFeedings
-    .filter(({ clearedPausedUntil }) => clearedPausedUntil)
-    .map(({ event }) => ({ ...getAnimal(store, event.animalId), pausedUntil: undefined }));
+  const fedAnimalIds = new Set(
+    events.filter((event) => endsPause(event, today)).map(({ animalId }) => animalId),
+  );
+  const savedAnimals = store
+    .getCollection()
+    .animals.filter(({ id, pausedUntil }) => pausedUntil && fedAnimalIds.has(id))
+    .map((animal) => ({ ...animal, pausedUntil: undefined }));
   store.commitTransaction({ savedEvents: events, savedAnimals });
-  return loggedFeedings;
 }
 
 function createQuickFeeding(store: Store, animal: Animal, outcome: FeedingOutcome): FeedingEvent {
@@ -46,35 +40,41 @@ function createQuickFeeding(store: Store, animal: Animal, outcome: FeedingOutcom
 }
 
 /**
- * Logs the last food of each animal in `animalIds` that is due. Any other animal is skipped, so a
- * repeated call logs nothing.
+ * Logs the last food of each animal in `animalIds` that is due, and returns the new events. Any
+ * other animal is skipped, so a repeated call logs nothing.
  */
 export function logDueFeedings(
   store: Store,
   animalIds: readonly string[],
   outcome: FeedingOutcome,
-): LoggedFeeding[] {
+): FeedingEvent[] {
   const now = new Date();
   const animalsById = indexById(store.getCollection().animals);
   const events = animalIds.flatMap((animalId) => {
     const animal = animalsById.get(animalId);
     return animal && isDue(animal, now) ? [createQuickFeeding(store, animal, outcome)] : [];
   });
-  return logFeedings(store, events);
+  if (events.length > 0) logFeedings(store, events);
+  return events;
 }
 
-/** Removes the feedings and restores each pause that they ended. */
-export function undoFeedings(store: Store, loggedFeedings: readonly LoggedFeeding[]): void {
-  const savedAnimals = loggedFeedings
-    .filter(({ clearedPausedUntil }) => clearedPausedUntil)
-    .map(({ event, clearedPausedUntil }) => ({
-      ...getAnimal(store, event.animalId),
-      pausedUntil: clearedPausedUntil,
-    }));
-  store.commitTransaction({
-    removedEvents: loggedFeedings.map(({ event }) => event),
-    savedAnimals,
+export function findNewestFeeding(store: Store, animalId: string): CareEvent | undefined {
+  return store.getCareEvents(animalId).findLast((event) => event.type === "feeding");
+}
+
+/**
+ * Removes the feeding that each of `previousAnimals` has gained since, and restores a pause that it
+ * ended. An animal without a new feeding is skipped, so a repeated call removes nothing.
+ */
+export function undoFeedings(store: Store, previousAnimals: readonly Animal[]): void {
+  const animalsById = indexById(store.getCollection().animals);
+  const savedAnimals = previousAnimals.flatMap((previous) => {
+    const animal = animalsById.get(previous.id);
+    if (!animal || !hasNewFeeding(previous, animal)) return [];
+    return { ...animal, pausedUntil: animal.pausedUntil ?? previous.pausedUntil };
   });
+  const removedEvents = savedAnimals.flatMap(({ id }) => findNewestFeeding(store, id) ?? []);
+  store.commitTransaction({ savedAnimals, removedEvents });
 }
 
 /** Pauses feeding until `pausedUntil`; undefined resumes it. */

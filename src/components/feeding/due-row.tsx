@@ -1,0 +1,116 @@
+import { Pressable, useWindowDimensions, View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { AnimalAvatar } from "@/components/ui/record-image";
+import { Text } from "@/components/ui/text";
+import type { Animal } from "@/domain/animal";
+import type { FeedingActions } from "@/hooks/feeding/use-feeding-list";
+import { usePressCooldown } from "@/hooks/feeding/use-press-cooldown";
+import { useToday } from "@/hooks/use-now";
+import { useFormatter } from "@/hooks/use-runtime";
+import { useIsLargeText } from "@/hooks/use-theme";
+import { t } from "@/i18n";
+
+import { describeDueAnimal, describeLoggedAnimal } from "./describe-due-row";
+
+/** Below this window width, the avatar would leave too little room for the texts. */
+const MIN_WIDTH_FOR_AVATAR = 360;
+
+type DueRowProps = {
+  animal: Animal;
+  /** Present once the feeding is logged. */
+  previousAnimal: Animal | undefined;
+  isOverdue: boolean;
+  actions: FeedingActions;
+};
+
+/** A due animal with Refused and Ate, or a logged one with Undo. */
+export function DueRow({ animal, previousAnimal, isOverdue, actions }: DueRowProps) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const isStacked = useIsLargeText();
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const { isCoolingDown, runWithCooldown } = usePressCooldown();
+  const { name } = animal;
+  const { meal, timing, refusals } = previousAnimal
+    ? describeLoggedAnimal(animal, previousAnimal, today, formatter)
+    : describeDueAnimal(animal, isOverdue, today, formatter);
+  const dueTone = isOverdue ? "danger" : "warning";
+  const buttonProps = {
+    isCompact: true,
+    isDisabled: isCoolingDown,
+    className: isStacked ? "flex-1" : "",
+  };
+
+  return (
+    <View className="gap-1.5 px-3.5 py-2.5">
+      <View className={isStacked ? "gap-2" : "flex-row items-center gap-1"}>
+        <Pressable
+          role="button"
+          aria-label={[name, meal, timing, refusals].filter(Boolean).join(", ")}
+          disabled={isCoolingDown}
+          onPress={() =>
+            previousAnimal ? actions.openLoggedFeeding(animal) : actions.openNewFeeding(animal)
+          }
+          className={`flex-row items-center gap-3 active:opacity-70 ${isStacked ? "" : "flex-1"}`}
+        >
+          {hasAvatar && <AnimalAvatar animal={animal} />}
+          <View className="flex-1">
+            {/* The padding equals the width of Refused, so the name wraps alike in both states. */}
+            <Text
+              variant="subtitle"
+              numberOfLines={2}
+              className={previousAnimal && !isStacked ? "pr-20" : ""}
+            >
+              {name}
+            </Text>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
+              {meal}
+            </Text>
+            <Text variant="captionStrong" tone={previousAnimal ? "accent" : dueTone}>
+              {timing}
+            </Text>
+          </View>
+        </Pressable>
+        {previousAnimal ? (
+          <View className="flex-row">
+            <Button
+              {...buttonProps}
+              label={t("feeding.tab.undo")}
+              accessibilityLabel={t("feeding.tab.undoLabel", { name })}
+              variant={isStacked ? "tonal" : "link"}
+              onPress={() => runWithCooldown(() => actions.undo([previousAnimal]))}
+            />
+          </View>
+        ) : (
+          <View className="flex-row gap-1.5">
+            <Button
+              {...buttonProps}
+              label={t("feeding.refused")}
+              accessibilityLabel={t("feeding.tab.refusedLabel", { name })}
+              variant="neutral"
+              onPress={() => runWithCooldown(() => actions.logOutcome(animal, "refused"))}
+            />
+            <Button
+              {...buttonProps}
+              label={t("feeding.ate")}
+              accessibilityLabel={t("feeding.tab.ateLabel", { name })}
+              onPress={() => runWithCooldown(() => actions.logOutcome(animal, "ate"))}
+            />
+          </View>
+        )}
+      </View>
+      {refusals ? <RefusalNote text={refusals} /> : null}
+    </View>
+  );
+}
+
+/** Hidden from screen readers, because the label of the row contains `text`. */
+function RefusalNote({ text }: { text: string }) {
+  return (
+    <View aria-hidden className="flex-row">
+      <Badge icon="refused" label={text} />
+    </View>
+  );
+}

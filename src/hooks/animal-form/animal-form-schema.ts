@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+import { animalStatusSchema, sexSchema, type Animal } from "@/domain/animal";
+import { clockTimeSchema } from "@/domain/field-schemas";
+
+import {
+  createOptionalIntegerInput,
+  nameInput,
+  optionalLineInput,
+  optionalPastDateInput,
+  optionalSelectionInput,
+  toInputText,
+} from "../forms/input-schemas";
+
+export const animalFormSchema = z.object({
+  name: nameInput,
+  species: optionalLineInput,
+  sex: sexSchema,
+  birthDate: optionalPastDateInput,
+  terrariumId: optionalSelectionInput,
+  photoUri: optionalSelectionInput,
+  status: animalStatusSchema,
+  feedIntervalDays: createOptionalIntegerInput(1, 365),
+  feedTime: clockTimeSchema,
+  remindersOn: z.boolean(),
+  lastFedDate: optionalPastDateInput,
+});
+
+export function toAnimalDraft(animal: Animal): z.input<typeof animalFormSchema> {
+  return {
+    name: animal.name,
+    species: animal.species ?? "",
+    sex: animal.sex,
+    birthDate: animal.birthDate ?? "",
+    terrariumId: animal.terrariumId ?? "",
+    photoUri: animal.photoUri ?? "",
+    status: animal.status,
+    feedIntervalDays: toInputText(animal.feedIntervalDays),
+    feedTime: animal.feedTime,
+    remindersOn: animal.remindersOn,
+    lastFedDate: "",
+  };
+}

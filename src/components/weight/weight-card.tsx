@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Panel } from "@/components/ui/panel";
+import { Text } from "@/components/ui/text";
+import { findById } from "@/domain/collection";
+import { getEventDate, type WeightEvent } from "@/domain/event";
+import { useSettings } from "@/hooks/use-collection";
+import { useFormatter } from "@/hooks/use-runtime";
+import { t } from "@/i18n";
+import { describeWeightChart, describeWeightTrend } from "@/i18n/describe-weight";
+
+import { getTrendIcon } from "./get-trend-icon";
+import { WeightChart } from "./weight-chart";
+
+type WeightCardProps = { weights: readonly WeightEvent[]; first: WeightEvent; last: WeightEvent };
+
+function WeightReadout({ weight, first }: { weight: WeightEvent; first: WeightEvent }) {
+  const formatter = useFormatter();
+  const { weightUnit } = useSettings();
+  return (
+    <View accessible className="gap-1">
+      <Text variant="label" tone="secondary">
+        {formatter.formatFullDate(getEventDate(weight))}
+      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant="dataHeadline">{formatter.formatWeight(weight.grams, weightUnit)}</Text>
+        {weight === first ? (
+          <Badge label={t("care.weight.firstEntry")} />
+        ) : (
+          <Badge
+            label={describeWeightTrend(first, weight, weightUnit, formatter)}
+            icon={getTrendIcon(weight.grams - first.grams)}
+            tone={weight.grams > first.grams ? "accent" : "secondary"}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The selected entry, initially `last`, above the chart of `weights`. */
+export function WeightCard({ weights, first, last }: WeightCardProps) {
+  const formatter = useFormatter();
+  const { weightUnit } = useSettings();
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedWeight = findById(weights, selectedId) ?? last;
+  return (
+    <Panel className="gap-2 p-4">
+      <WeightReadout weight={selectedWeight} first={first} />
+      {weights.length > 1 ? (
+        <WeightChart
+          weights={weights}
+          selectedWeight={selectedWeight}
+          summary={describeWeightChart(weights, weightUnit, formatter)}
+          onSelect={({ id }) => setSelectedId(id)}
+        />
+      ) : (
+        <Text variant="caption" tone="secondary">
+          {t("care.weight.singleEntryHint")}
+        </Text>
+      )}
+    </Panel>
+  );
+}

@@ -1,5 +1,3 @@
-import { addDays, differenceInCalendarDays, formatISO } from "date-fns";
-
 /** `YYYY-MM-DD`. Independent of the time zone, and ordered by string comparison. */
 export type LocalDate = string;
 /** `HH:mm`, 24-hour clock. */
@@ -7,7 +5,9 @@ export type ClockTime = string;
 /** ISO 8601 with a UTC offset. */
 export type Timestamp = string;
 
-const FUTURE_GRACE_PERIOD_MS = 5 * 60_000;
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const FUTURE_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 /**
  * Returns the instant of `date` at `time` in the current zone. A time that daylight saving skips
@@ -17,17 +17,23 @@ export function toInstant(date: LocalDate, time: ClockTime = "00:00"): Date {
   return new Date(`${date}T${time}:00`);
 }
 
+/**
+ * Returns `instant` with the UTC offset of the current zone, to the second. Offset 0 is "+00:00",
+ * because an import reads "Z" as an unknown zone.
+ */
+export function toTimestamp(instant: Date): Timestamp {
+  const offsetMs = -Math.round(instant.getTimezoneOffset()) * MINUTE_MS;
+  const localTime = new Date(instant.getTime() + offsetMs).toISOString().slice(0, 19);
+  const offset = getTimestampTime(new Date(Math.abs(offsetMs)).toISOString());
+  return `${localTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
+}
+
 export function toLocalDate(instant: Date): LocalDate {
-  return formatISO(instant, { representation: "date" });
+  return getTimestampDate(toTimestamp(instant));
 }
 
 export function toClockTime(instant: Date): ClockTime {
   return getTimestampTime(toTimestamp(instant));
-}
-
-/** Returns `instant` with the UTC offset of the current zone, to the second. */
-export function toTimestamp(instant: Date): Timestamp {
-  return formatISO(instant);
 }
 
 /** Returns the date at the offset that `timestamp` carries, whatever the current zone. */
@@ -40,13 +46,15 @@ export function getTimestampTime(timestamp: Timestamp): ClockTime {
   return timestamp.slice(11, 16);
 }
 
+// `Date.parse` reads a date without a time as UTC, in which every day has the same length.
+
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(toInstant(date, "12:00"), dayCount));
+  return getTimestampDate(new Date(Date.parse(date) + dayCount * DAY_MS).toISOString());
 }
 
 /** Returns the number of calendar days from `start` to `end`; negative when `end` is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(toInstant(end, "12:00"), toInstant(start, "12:00"));
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 /** Returns whether `timestamp` is more than 5 minutes after `now`. */

@@ -15,3 +15,8 @@ export function parseRecordLink(text: string): RecordReference | undefined {
   const parsedId = idSchema.safeParse(id);
   return parsedId.success ? { kind: kind as RecordKind, id: parsedId.data } : undefined;
 }
+
+/** Returns the route of the record's detail screen. */
+export function getRecordPath({ kind, id }: RecordReference) {
+  return `/${kind}/${id}` as const;
+}

@@ -1,1 +1,42 @@
-export const terrariums = {} as const;
+export const terrariums = {
+  add: "Add terrarium",
+  emptyTitle: "No terrariums yet",
+  emptyMessage: "Add a tank, rack or tub to see who lives where and to print its QR label.",
+  animalCount_zero: "Empty",
+  animalCount_one: "{{count}} animal",
+  animalCount_other: "{{count}} animals",
+  dimensions: "{{values}} cm",
+  dimension: {
+    widthCm: "{{value}} cm wide",
+    depthCm: "{{value}} cm deep",
+    heightCm: "{{value}} cm high",
+  },
+  detail: {
+    animals: "Animals",
+    addAnimal: "Add animal",
+    noAnimals: "Nobody lives here yet. Add an animal, or edit one to move it in.",
+  },
+  form: {
+    newTitle: "New terrarium",
+    editTitle: "Edit terrarium",
+    photo: "Photo",
+    name: "Name",
+    namePlaceholder: "Living room 120",
+    size: "Size",
+    widthCm: "Width",
+    depthCm: "Depth",
+    heightCm: "Height",
+    unit: "cm",
+    notes: "Notes",
+    notesPlaceholder: "Heating, lighting, substrate",
+  },
+  deletion: {
+    action: "Delete terrarium",
+    title: "Delete {{name}}?",
+    message: "Its photo and notes are deleted too, and its QR label stops working.",
+    blockedTitle: "Move or delete its animals first",
+    blockedMessage_one: "{{name}} still holds one animal. Edit it to choose another terrarium.",
+    blockedMessage_other:
+      "{{name}} still holds {{count}} animals. Edit each one to choose another terrarium.",
+  },
+} as const;

@@ -1,0 +1,5 @@
+import { TerrariumForm } from "@/components/terrariums/terrarium-form";
+
+export default function NewTerrariumRoute() {
+  return <TerrariumForm />;
+}

@@ -1,0 +1,47 @@
+import { useRef } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Columns } from "@/components/ui/columns";
+import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
+import { StackScreen } from "@/components/ui/stack-screen";
+import { Text } from "@/components/ui/text";
+import { useLabelOutput } from "@/hooks/labels/use-label-output";
+import { t } from "@/i18n";
+import type { RecordLabel } from "@/report/label-html";
+
+import { QrCard } from "./qr-card";
+
+export function QrScreen(label: RecordLabel) {
+  const cardRef = useRef<View>(null);
+  const { pendingOutput, startOutput } = useLabelOutput(label, cardRef);
+  const buttons = (
+    <Columns>
+      <Button
+        label={t("labels.qr.share")}
+        icon="share"
+        variant="tonal"
+        isBusy={pendingOutput === "share"}
+        onPress={() => startOutput("share")}
+      />
+      <Button
+        label={t("labels.qr.print")}
+        icon="print"
+        isBusy={pendingOutput === "print"}
+        onPress={() => startOutput("print")}
+      />
+    </Columns>
+  );
+  return (
+    <StackScreen title={t("labels.qr.title")} footer={buttons}>
+      <ScreenScrollView>
+        <View className="grow items-center justify-center gap-5">
+          <QrCard ref={cardRef} label={label} />
+          <Text tone="secondary" className="max-w-72 text-center">
+            {t("labels.qr.hint")}
+          </Text>
+        </View>
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

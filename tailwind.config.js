@@ -23,7 +23,8 @@ module.exports = {
   theme: {
     spacing,
     fontSize: {
-      display: createFontSize(34, 40),
+      // In px, because a phone caps its scale and the preview cannot.
+      display: ["34px", "40px"],
       headline: createFontSize(28, 34),
       title: createFontSize(22, 28),
       subtitle: createFontSize(18, 23),

@@ -6,6 +6,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, "src/global.css"),
-  configPath: path.join(repositoryRoot, "tailwind.config.js"),
+  configPath: path.join(__dirname, "tailwind.config.js"),
   inlineRem: 16,
 });

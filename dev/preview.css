@@ -38,7 +38,7 @@ div:has(+ input[role="switch"]) {
 
   #root {
     overflow: hidden;
-    border-radius: 24px;
+    border-radius: 28px;
   }
 
   #preview-panel {

@@ -37,7 +37,7 @@ function PermissionSection({ services }: PanelProps) {
     <Section title="Permissions">
       {PERMISSION_NAMES.map((name) => (
         <View key={name} className="flex-row items-center">
-          <Text className="w-25 capitalize">{name}</Text>
+          <Text className="w-26 capitalize">{name}</Text>
           <SegmentedControl
             label={`${name} permission`}
             options={STATUS_OPTIONS}
@@ -72,7 +72,7 @@ function ScanSection() {
 export function PreviewPanel({ services }: PanelProps) {
   if (useWindowDimensions().width < MIN_WINDOW_WIDTH) return null;
   return (
-    <ScrollView className="rounded-[24px] bg-background" contentContainerClassName="gap-3 p-4">
+    <ScrollView className="rounded-sheet bg-background" contentContainerClassName="gap-3 p-4">
       <Text variant="title">Preview</Text>
       <Columns>
         <Button

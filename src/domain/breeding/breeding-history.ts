@@ -42,3 +42,8 @@ export function getOpenLayEvents({ mother, matings, clutches }: BreedingHistory)
     ...matings.filter((mating) => getEventDate(mating) > lastLayDate),
   ].filter((event) => !event.layCancelled);
 }
+
+/** Returns the history of `mother`, which is empty when she has no breeding events. */
+export function getBreedingHistory(records: BreedingRecords, mother: Animal): BreedingHistory {
+  return groupByMother(records).get(mother.id) ?? { mother, matings: [], clutches: [] };
+}

@@ -34,3 +34,14 @@ export function getIncubationDays(clutch: EggsEvent): number | undefined {
   const dayCount = hatchDate ? countDaysBetween(getEventDate(clutch), hatchDate) : 0;
   return dayCount >= 1 ? dayCount : undefined;
 }
+
+/** Returns the incubation days of the newest clutch that has any: actual if it hatched. */
+export function findLastIncubationDays(clutches: readonly EggsEvent[]): number | undefined {
+  return clutches
+    .map((clutch) =>
+      clutch.actualHatchDate && clutch.hatchedCount
+        ? countDaysBetween(getEventDate(clutch), clutch.actualHatchDate)
+        : getIncubationDays(clutch),
+    )
+    .findLast((dayCount) => dayCount && dayCount >= 1 && dayCount <= MAX_INCUBATION_DAYS);
+}

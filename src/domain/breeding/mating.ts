@@ -33,3 +33,17 @@ export function getPartner(
   const animal = partnerId === animalId ? undefined : animalsById.get(partnerId ?? "");
   return { animal, name: animal?.name ?? mating.partnerName };
 }
+
+/**
+ * Returns the participant fields for a mating of `animal` and `partner`. While the pair of
+ * `existingMating` is unchanged, so is its `animalId`, which can decide who the mother is.
+ */
+export function getParticipants(
+  animal: Animal,
+  partner: Partner,
+  existingMating: Participants | undefined,
+): Participants {
+  return partner.animal && partner.animal.id === existingMating?.animalId
+    ? { animalId: partner.animal.id, partnerAnimalId: animal.id, partnerName: animal.name }
+    : { animalId: animal.id, partnerAnimalId: partner.animal?.id, partnerName: partner.name };
+}

@@ -5,10 +5,10 @@ import type { FakePermissions } from "./fake-permissions";
 
 const MAX_PENDING_COUNT = 64;
 
-export type ReminderCall = { method: keyof Reminders; id?: string };
+type ReminderCall = { method: keyof Reminders; id?: string };
 
-export function createFakeReminders(permissions: FakePermissions) {
-  const pending = new Map<string, Reminder>();
+export function createFakeReminders(permissions: FakePermissions, initialPending: Reminder[] = []) {
+  const pending = new Map(initialPending.map((reminder) => [reminder.id, reminder]));
   const delivered = new Map<string, Reminder>();
   const calls: ReminderCall[] = [];
   const state = {

@@ -1,5 +1,11 @@
 import type { Files, PickedFile } from "@/services/files";
 
+/** Returns a picked file that contains `content`; a string is encoded as UTF-8. */
+export function createPickedFile(content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === "string" ? Buffer.from(content) : content;
+  return { byteCount: bytes.length, readBytes: async () => bytes, removeCopy() {} };
+}
+
 export function createFakeFiles() {
   const chunksByUri = new Map<string, string[]>();
   const state = { nextPickedFile: undefined as PickedFile | undefined };
@@ -8,6 +14,7 @@ export function createFakeFiles() {
     async createTemporaryFile(fileName) {
       const uri = `file:///cache/${fileName}`;
       const chunks: string[] = [];
+      chunksByUri.clear();
       chunksByUri.set(uri, chunks);
       return { uri, append: async (text) => void chunks.push(text) };
     },
@@ -15,14 +22,14 @@ export function createFakeFiles() {
   return {
     ...files,
     state,
-    readTemporaryFile: (uri: string) => chunksByUri.get(uri)?.join(""),
+    readTemporaryFile(uri: string): string {
+      const chunks = chunksByUri.get(uri);
+      if (!chunks) throw new RangeError(`No temporary file with uri ${uri}`);
+      return chunks.join("");
+    },
     /** Makes the picker return a file that contains `text`. */
     setPickedText(text: string) {
-      const bytes = Buffer.from(text);
-      state.nextPickedFile = {
-        byteCount: bytes.length,
-        readText: async () => new TextDecoder().decode(bytes),
-      };
+      state.nextPickedFile = createPickedFile(text);
     },
   };
 }

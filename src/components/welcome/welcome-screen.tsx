@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { EventBadge } from "@/components/ui/event-badge";
 import { Text } from "@/components/ui/text";
 import { BRAND_ARTWORK_COLORS } from "@/constants/theme";
+import { useBackupImport } from "@/hooks/backup/use-backup-import";
 import { useAction } from "@/hooks/use-action";
 import { useStore } from "@/hooks/use-runtime";
 import { t } from "@/i18n";
@@ -22,6 +23,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const store = useStore();
   const runAction = useAction();
+  const importBackup = useBackupImport();
 
   return (
     <ScrollView className="flex-1 bg-background" contentContainerClassName="grow" bounces={false}>
@@ -52,6 +54,7 @@ export function WelcomeScreen() {
           className="mt-8"
           onPress={() => runAction(() => updateSettings(store, { onboardingDone: true }))}
         />
+        <Button label={t("backup.welcome.importFile")} variant="tonal" onPress={importBackup} />
       </View>
     </ScrollView>
   );

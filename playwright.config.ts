@@ -25,6 +25,7 @@ export default defineConfig({
     : {
         command: `serve --single --no-request-logging --listen tcp://localhost:${PORT} dev/dist`,
         port: PORT,
+        cwd: __dirname,
         env: { NO_UPDATE_CHECK: "1" },
       },
 });

@@ -24,6 +24,7 @@ const MIN_RELATIVE_WEIGHT_SPAN = 0.04;
 /** The advance of one Space Mono character, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 const DATE_LABEL_CHARACTER_COUNT = 7;
+const MAX_DATE_TICK_COUNT = 6;
 /** Leaves room for the marker of a point at the edge of the plot. */
 const PLOT_INSET = 10;
 const MIN_WIDTH_PER_MARKER = 10;
@@ -106,7 +107,10 @@ export function calculateChartLayout(
   const timeScale = scaleTime()
     .domain(endpoints.map(getInstant))
     .range([left + PLOT_INSET, width - PLOT_INSET]);
-  const dateTickCount = Math.round((width - left) / (characterWidth * DATE_LABEL_CHARACTER_COUNT));
+  const dateTickCount = Math.min(
+    MAX_DATE_TICK_COUNT,
+    Math.round((width - left) / (characterWidth * DATE_LABEL_CHARACTER_COUNT)),
+  );
   const dateLabels = createDateTicks(timeScale, endpoints, dateTickCount).map(
     ({ x, date, precision }) => ({
       x,

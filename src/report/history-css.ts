@@ -22,7 +22,7 @@ export function createHistoryCss(footerText: string): string {
   @bottom-right { content: counter(page) " / " counter(pages); font: 9px ${BODY_FONT}; color: ${colors.secondary}; }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
-html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
+html { text-rendering: geometricPrecision; -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { font: 12px/1.45 ${BODY_FONT}; color: ${colors.primary}; overflow-wrap: anywhere; }
 h1, h2, .brand { font-family: Solway, serif; font-weight: 700; }
 h1 { font-size: 32px; line-height: 1.15; }

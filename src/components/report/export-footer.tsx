@@ -8,6 +8,7 @@ import type { Animal } from "@/domain/animal";
 import { useHistoryExport } from "@/hooks/report/use-history-export";
 import type { HistorySelection } from "@/hooks/report/use-history-selection";
 import { useFormatter } from "@/hooks/use-runtime";
+import { useIsLargeText } from "@/hooks/use-theme";
 import { t } from "@/i18n";
 import { describeEntryCount } from "@/i18n/describe-entry-count";
 
@@ -15,8 +16,11 @@ type ExportFooterProps = { animal: Animal; selection: HistorySelection };
 
 export function ExportFooter({ animal, selection }: ExportFooterProps) {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { pendingAction, exportHistory } = useHistoryExport(animal, selection);
   const eventCount = selection.events.length;
+  // At large text sizes, the banner and two disabled buttons would cover half of the screen.
+  const showsButtons = !isLargeText || eventCount > 0;
   return (
     <>
       <View aria-live="polite">
@@ -35,23 +39,25 @@ export function ExportFooter({ animal, selection }: ExportFooterProps) {
           </Text>
         )}
       </View>
-      <Columns>
-        <Button
-          label={t("report.print")}
-          icon="print"
-          variant="tonal"
-          isBusy={pendingAction === "print"}
-          isDisabled={eventCount === 0 || pendingAction === "share"}
-          onPress={() => exportHistory("print")}
-        />
-        <Button
-          label={t("report.share")}
-          icon="share"
-          isBusy={pendingAction === "share"}
-          isDisabled={eventCount === 0 || pendingAction === "print"}
-          onPress={() => exportHistory("share")}
-        />
-      </Columns>
+      {showsButtons && (
+        <Columns>
+          <Button
+            label={t("report.print")}
+            icon="print"
+            variant="tonal"
+            isBusy={pendingAction === "print"}
+            isDisabled={eventCount === 0 || pendingAction === "share"}
+            onPress={() => void exportHistory("print")}
+          />
+          <Button
+            label={t("report.share")}
+            icon="share"
+            isBusy={pendingAction === "share"}
+            isDisabled={eventCount === 0 || pendingAction === "print"}
+            onPress={() => void exportHistory("share")}
+          />
+        </Columns>
+      )}
     </>
   );
 }

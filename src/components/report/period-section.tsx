@@ -1,7 +1,7 @@
 import { FieldRow } from "@/components/form/field-row";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { DateTimePill } from "@/components/ui/date-time-pill";
-import { PanelRow, RowPanel, Section } from "@/components/ui/panel";
+import { RowPanel, Section } from "@/components/ui/panel";
 import type { HistorySelection } from "@/hooks/report/use-history-selection";
 import { t } from "@/i18n";
 import { RANGE_PRESETS } from "@/report/history-selection";
@@ -10,19 +10,17 @@ export function PeriodSection({ selection }: { selection: HistorySelection }) {
   const { range, updateRange } = selection;
   return (
     <Section title={t("report.period")}>
+      <ChipGroup>
+        {RANGE_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`report.presets.${preset}`)}
+            isSelected={preset === selection.preset}
+            onPress={() => selection.selectPreset(preset)}
+          />
+        ))}
+      </ChipGroup>
       <RowPanel>
-        <PanelRow>
-          <ChipGroup>
-            {RANGE_PRESETS.map((preset) => (
-              <Chip
-                key={preset}
-                label={t(`report.presets.${preset}`)}
-                isSelected={preset === selection.preset}
-                onPress={() => selection.selectPreset(preset)}
-              />
-            ))}
-          </ChipGroup>
-        </PanelRow>
         <FieldRow
           label={t("report.from")}
           input={

@@ -24,10 +24,15 @@ function TypeTile({ type, selection }: { type: EventType; selection: HistorySele
       aria-label={`${label}, ${countText}`}
       aria-checked={isSelected}
       onPress={() => selection.toggleType(type)}
-      className={`min-h-14 grow flex-row items-center gap-2 rounded-panel border px-2.5 py-2 active:opacity-70 ${isSelected ? "border-accent bg-panel" : "border-border"}`}
+      className={`min-h-14 grow flex-row items-center gap-2.5 rounded-panel border px-2.5 py-2 active:opacity-70 ${isSelected ? "border-accent bg-panel" : "border-border"}`}
     >
       <View className={isSelected ? "opacity-100" : "opacity-40"}>
-        <EventBadge type={type} size={30} />
+        <EventBadge type={type} size={32} />
+        {isSelected && (
+          <View className="absolute -bottom-1 -right-1 rounded-full bg-accent p-0.5">
+            <Icon name="check" size={12} tone="on-accent" />
+          </View>
+        )}
       </View>
       <View className="flex-1">
         <Text variant="captionStrong" tone={isSelected ? "primary" : "secondary"}>
@@ -37,11 +42,6 @@ function TypeTile({ type, selection }: { type: EventType; selection: HistorySele
           {countText}
         </Text>
       </View>
-      {isSelected && (
-        <View className="absolute right-2 top-2">
-          <Icon name="check" size={16} tone="accent" />
-        </View>
-      )}
     </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/hooks/use-runtime";
 import { useWeights } from "@/hooks/weight/use-weights";
 import { t } from "@/i18n";
-import { describeWeightChange } from "@/i18n/describe-weight";
+import { describeWeightTrend } from "@/i18n/describe-weight";
 
 export function LastWeightTile({ animal }: { animal: Animal }) {
   const formatter = useFormatter();
@@ -19,10 +19,7 @@ export function LastWeightTile({ animal }: { animal: Animal }) {
 
   if (!last) return <StatTile label={label} value={t("care.weight.none")} tone="secondary" />;
   const caption = previous
-    ? t("care.weight.changeSince", {
-        change: describeWeightChange(last.grams - previous.grams, weightUnit, formatter),
-        date: formatter.formatDate(getEventDate(previous), today),
-      })
+    ? describeWeightTrend(previous, last, weightUnit, formatter)
     : formatter.formatDate(getEventDate(last), today);
   return (
     <StatTile

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Badge } from "@/components/ui/badge";
 import { Panel } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
@@ -20,22 +21,25 @@ function WeightReadout({ weight, first }: { weight: WeightEvent; first: WeightEv
   const formatter = useFormatter();
   const { weightUnit } = useSettings();
   return (
-    <View accessible className="gap-1">
+    <View accessible className="gap-0.5">
       <Text variant="label" tone="secondary">
         {formatter.formatFullDate(getEventDate(weight))}
       </Text>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      {/* High enough for a badge of two lines, so that the chart stays still during a drag. */}
+      <AdaptiveRow className="min-h-10">
         <Text variant="dataHeadline">{formatter.formatWeight(weight.grams, weightUnit)}</Text>
-        {weight === first ? (
-          <Badge label={t("care.weight.firstEntry")} />
-        ) : (
-          <Badge
-            label={describeWeightTrend(first, weight, weightUnit, formatter)}
-            icon={getTrendIcon(weight.grams - first.grams)}
-            tone={weight.grams > first.grams ? "accent" : "secondary"}
-          />
-        )}
-      </View>
+        <View className="shrink flex-row">
+          {weight === first ? (
+            <Badge label={t("care.weight.firstEntry")} />
+          ) : (
+            <Badge
+              label={describeWeightTrend(first, weight, weightUnit, formatter)}
+              icon={getTrendIcon(weight.grams - first.grams)}
+              tone={weight.grams > first.grams ? "accent" : "secondary"}
+            />
+          )}
+        </View>
+      </AdaptiveRow>
     </View>
   );
 }

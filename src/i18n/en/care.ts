@@ -8,7 +8,6 @@ export const care = {
     since: "Since {{date}}",
     was: "Was {{weight}}",
     noChange: "No change",
-    changeSince: "{{change}} since {{date}}",
     changeOver: {
       day_zero: "{{change}} on the same day",
       day_one: "{{change}} in {{count}} day",

@@ -1,5 +1,5 @@
 import type { RefObject } from "react";
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 export type SharedFileType = "json" | "pdf" | "png";
 
@@ -7,5 +7,5 @@ export interface Sharing {
   /** Opens the share sheet. Resolves when it closes, after a cancellation too. */
   shareFile(uri: string, type: SharedFileType): Promise<void>;
   /** Writes a mounted view to a PNG file named `fileName` and returns its URI. */
-  captureView(viewRef: RefObject<View | null>, fileName: string): Promise<string>;
+  captureView(viewRef: RefObject<ViewInstance | null>, fileName: string): Promise<string>;
 }

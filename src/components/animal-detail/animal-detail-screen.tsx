@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHeroScroll } from "@/components/ui/hero";
 import { PanelSegment, SectionLabel } from "@/components/ui/panel";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { Animal } from "@/domain/animal";
 import type { TimelineItem } from "@/domain/timeline";
 import { useEventContext, useTimeline } from "@/hooks/animals/use-timeline";
@@ -41,14 +41,13 @@ export function AnimalDetailScreen({ animal }: { animal: Animal }) {
   return (
     <View className="flex-1 bg-background">
       <AnimalToolbar animal={animal} isCollapsed={isCollapsed} />
-      <FlashList
+      <VirtualList
         data={timeline.items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={renderItem}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
         ListHeaderComponent={
           <>

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/floating-add-button";
 import { PanelSegment } from "@/components/ui/panel";
 import { useTabBarInset } from "@/components/ui/tab-screen";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { AnimalEntry } from "@/domain/animal-search";
 import type { Settings } from "@/domain/settings";
 import { useNow } from "@/hooks/use-now";
@@ -25,14 +25,12 @@ export function AnimalList({ entries, layout, header, emptyState }: AnimalListPr
   const tabBarInset = useTabBarInset();
   const isLargeText = useIsLargeText();
   return (
-    <FlashList
+    <VirtualList
       key={layout}
       data={entries}
       keyExtractor={({ animal }) => animal.id}
       numColumns={layout === "grid" && !isLargeText ? 2 : 1}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       // Each item adds 6 of the page margin of 16, which is half of the gap between two cards.
       contentContainerStyle={{
         paddingHorizontal: 10,

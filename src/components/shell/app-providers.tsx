@@ -3,6 +3,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { BackupOverlayProvider } from "@/components/backup/backup-overlay-provider";
 import { ToastHost } from "@/components/ui/toast-host";
 import { RuntimeContext } from "@/hooks/use-runtime";
 import type { Services } from "@/services/services";
@@ -24,12 +25,14 @@ export function AppProviders({ services, children }: { services: Services; child
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ErrorBoundary
-            FallbackComponent={ErrorScreen}
-            onError={(error) => services.logger.logError("Rendering failed", error)}
-          >
-            <RuntimeProvider>{children}</RuntimeProvider>
-          </ErrorBoundary>
+          <BackupOverlayProvider>
+            <ErrorBoundary
+              FallbackComponent={ErrorScreen}
+              onError={(error) => services.logger.logError("Rendering failed", error)}
+            >
+              <RuntimeProvider>{children}</RuntimeProvider>
+            </ErrorBoundary>
+          </BackupOverlayProvider>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

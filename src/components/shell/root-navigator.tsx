@@ -49,6 +49,8 @@ export function RootNavigator() {
         screenOptions={({ route }) => ({
           headerShown: false,
           presentation: FORM_ROUTE_NAMES.has(route.name) ? "modal" : "card",
+          // iOS 26 swipes back from anywhere, which would take over a drag across the weight chart.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? "fade" : "default",
         })}
       >

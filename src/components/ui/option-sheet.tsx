@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 
 import { normalizeText } from "@/domain/text";
@@ -11,6 +10,7 @@ import { PanelSegment, RowPanel } from "./panel";
 import { SearchField } from "./search-field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
+import { VirtualList } from "./virtual-list";
 
 /** A longer list is virtualized and searchable. */
 const MAX_SHORT_LIST_LENGTH = 7;
@@ -46,11 +46,9 @@ function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
   return (
     <>
       <SearchField placeholder={t("form.search")} value={query} onChange={setQuery} />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: 16 }}
         ListEmptyComponent={
           <Text tone="secondary" className="py-8 text-center">

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
 import { animalStatusSchema, type AnimalStatus } from "@/domain/animal";
 import { filterAnimals, listAnimals } from "@/domain/animal-search";
@@ -15,8 +15,6 @@ export function useAnimalList() {
   const terrariums = useTerrariums();
   const { animalLayout } = useSettings();
   const [query, setQuery] = useState("");
-  // A keystroke paints before the cards do.
-  const deferredQuery = useDeferredValue(query);
   const [selectedStatus, setStatus] = useState<AnimalStatus>("active");
 
   const statusOptions = animalStatusSchema.options.filter(
@@ -26,9 +24,9 @@ export function useAnimalList() {
   const allEntries = listAnimals(animals, terrariums);
 
   return {
-    entries: filterAnimals(allEntries, status, deferredQuery),
+    entries: filterAnimals(allEntries, status, query),
     hasAnimals: animals.length > 0,
-    isSearching: deferredQuery.trim() !== "",
+    isSearching: query.trim() !== "",
     query,
     setQuery,
     status,

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
 import { Button } from "@/components/ui/button";
 import { PanelRow, RowPanel, Section } from "@/components/ui/panel";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -23,7 +22,7 @@ function getActions(reminder: Reminder): ReminderResponse["action"][] {
 function ReminderRow({ reminder, children }: { reminder: Reminder; children: ReactNode }) {
   return (
     <PanelRow className="flex-row flex-wrap items-center">
-      <View className="min-w-40 flex-1">
+      <View className="flex-1" style={{ minWidth: 160 }}>
         <Text variant="dataSmall" tone="secondary">
           {toTimestamp(new Date(reminder.fireAt)).slice(0, 16).replace("T", " ")}
         </Text>

@@ -16,7 +16,7 @@ export function createFakeReminders(permissions: FakePermissions, initialPending
     /** How long after `fireAt` a reminder stays pending, as an inexact Android alarm does. */
     deliveryDelayMs: 0,
     /** A call rejects, without effect, when this returns true. */
-    shouldFail: (_call: ReminderCall): boolean => false,
+    shouldFail: (() => false) as (call: ReminderCall) => boolean,
   };
   let responseListener: ((response: ReminderResponse) => void) | undefined;
   let launchResponse: ReminderResponse | undefined;

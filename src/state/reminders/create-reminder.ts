@@ -22,7 +22,7 @@ function listNames(animals: readonly Animal[]): string {
       })
     : t("reminders.notification.allNames", {
         names: names.slice(0, -1).join(", "),
-        lastName: names.at(-1),
+        lastName: names.at(-1) ?? "",
       });
 }
 

@@ -62,20 +62,20 @@ describe("a tap on a notification", () => {
     expect(app.getPathname()).toBe(`/animal/${pip.id}`);
   });
 
-  it.each(["/", `/animal/${juno.id}`])(
-    "opens the Feeding tab for several, from %s",
-    async (url) => {
-      const { services, delivered } = await deliverWhileClosed({
-        savedAnimals: [juno, { ...pip, feedTime: "18:00" }],
-      });
-      const app = await launchApp(services, url);
+  it.each([
+    ["Home", "/"],
+    ["an animal", `/animal/${juno.id}`],
+  ])("opens the Feeding tab for several, from %s", async (_, url) => {
+    const { services, delivered } = await deliverWhileClosed({
+      savedAnimals: [juno, { ...pip, feedTime: "18:00" }],
+    });
+    const app = await launchApp(services, url);
 
-      await respond(services, delivered[0]);
+    await respond(services, delivered[0]);
 
-      expect(app.getPathname()).toBe("/feeding");
-      expect(router.canDismiss()).toBe(false);
-    },
-  );
+    expect(app.getPathname()).toBe("/feeding");
+    expect(router.canDismiss()).toBe(false);
+  });
 
   it("opens the Breeding tab for several, from a cold start", async () => {
     const savedEvents = [juno, pip].map((mother) =>

@@ -48,7 +48,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-sheet py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-50" : ""} ${className}`}
     >
       {isBusy ? (

@@ -17,7 +17,7 @@ export function Chip({ label, onPress, isSelected }: ChipProps) {
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
     >
       <View

@@ -14,7 +14,7 @@ export function FloatingAddButton({ label, onPress }: { label: string; onPress()
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={{ bottom: tabBarInset + 16, boxShadow: FLOATING_SHADOW }}
       className="absolute right-4 h-14 w-14 items-center justify-center rounded-panel bg-accent active:opacity-80"
     >

@@ -22,7 +22,7 @@ export function IconButton({ icon, label, onPress, variant = "outlined" }: IconB
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-70 ${VARIANT_CLASSES[variant]}`}
     >
       <Icon

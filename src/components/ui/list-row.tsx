@@ -81,7 +81,7 @@ export function ListRow({
       aria-label={
         accessibilityLabel ?? [title, subtitle, value, valueCaption].filter(Boolean).join(", ")
       }
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={`${className} active:bg-input`}
     >
       {content}

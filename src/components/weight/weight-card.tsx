@@ -27,7 +27,9 @@ function WeightReadout({ weight, first }: { weight: WeightEvent; first: WeightEv
       </Text>
       {/* High enough for a badge of two lines, so that the chart stays still during a drag. */}
       <AdaptiveRow className="min-h-10">
-        <Text variant="dataHeadline">{formatter.formatWeight(weight.grams, weightUnit)}</Text>
+        <Text variant="dataHeadline" className="shrink-0">
+          {formatter.formatWeight(weight.grams, weightUnit)}
+        </Text>
         <View className="shrink flex-row">
           {weight === first ? (
             <Badge label={t("care.weight.firstEntry")} />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 
 import { Button } from "@/components/ui/button";
@@ -6,6 +5,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PanelSegment, SectionLabel } from "@/components/ui/panel";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { TabScreen, useTabBarInset } from "@/components/ui/tab-screen";
+import { VirtualList } from "@/components/ui/virtual-list";
 import {
   FEEDING_SECTIONS,
   type FeedingList,
@@ -81,11 +81,10 @@ export function FeedingScreen() {
   return (
     <TabScreen title={t("common.tabs.feeding")}>
       {list.nextAnimal ? (
-        <FlashList
+        <VirtualList
           data={toListItems(list)}
           keyExtractor={(item) => (item.type === "heading" ? item.section : item.animal.id)}
           getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarInset + 24 }}
           ListHeaderComponent={
             <ProgressCard list={list} batchAnimals={batchAnimals} actions={actions} />

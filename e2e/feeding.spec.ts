@@ -1,0 +1,69 @@
+import { expect, test, type Page } from "@playwright/test";
+
+import {
+  fillField,
+  getPendingReminders,
+  openPreview,
+  openTab,
+  pressButton,
+} from "./support/preview";
+
+async function addAnimal(page: Page, name: string) {
+  await pressButton(page, "Add animal");
+  await fillField(page, "Name", name);
+  await fillField(page, "Feed every", "7");
+  await expect(page.getByText("Next feeding: Sun 10 Jan, 18:00")).toBeVisible();
+  await pressButton(page, "Save");
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+  await pressButton(page, "Back");
+}
+
+async function listReminders(page: Page) {
+  const reminders = await getPendingReminders(page);
+  return reminders.map(({ fireAt, animalIds }) => [fireAt, animalIds.length]);
+}
+
+test("a new keeper adds three animals and logs a feeding night in two taps", async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, "Start empty");
+  for (const name of ["Juno", "Atlas", "Noodle"]) await addAnimal(page, name);
+  await expect.poll(() => listReminders(page)).toEqual([["2027-01-10T17:00:00.000Z", 3]]);
+
+  await openTab(page, "Feeding");
+  await pressButton(page, "Refused, Atlas");
+  await pressButton(page, "Mark the rest as eaten");
+
+  await expect(page.getByText("All done for today")).toBeVisible();
+  await expect
+    .poll(() => listReminders(page))
+    .toEqual([
+      ["2027-01-11T17:00:00.000Z", 1],
+      ["2027-01-17T17:00:00.000Z", 2],
+    ]);
+  await page.reload();
+  await expect(page.getByText("Next is Atlas, tomorrow")).toBeVisible();
+});
+
+for (const name of ["Ate, Mango", "Refused, Mango"]) {
+  test(`a double tap on "${name}" logs one feeding`, async ({ page }) => {
+    await openPreview(page, "/feeding?sample");
+
+    await page.getByRole("button", { name }).dblclick({ delay: 60 });
+
+    await expect(page.getByRole("button", { name: "Undo, Mango" })).toBeEnabled();
+    await expect(page.getByText("1 of 4")).toBeVisible();
+  });
+}
+
+test("no row moves while feedings are logged", async ({ page }) => {
+  await openPreview(page, "/feeding?sample");
+  const lastHeading = page.getByRole("heading", { name: "Coming up" });
+  await expect(lastHeading).toBeInViewport();
+  const initialBox = await lastHeading.boundingBox();
+
+  await pressButton(page, "Refused, Noodle");
+  await pressButton(page, "Mark the rest as eaten");
+
+  await expect(page.getByRole("button", { name: "Undo 3 marked as eaten" })).toBeEnabled();
+  expect(await lastHeading.boundingBox()).toEqual(initialBox);
+});

@@ -25,7 +25,7 @@ export function filterEventsByRange(
 }
 
 /** Returns `range` with each open end replaced by a date that covers `events` and `today`. */
-export function resolveRange(
+export function closeRange(
   range: DateRange,
   events: readonly AnimalEvent[],
   today: LocalDate,

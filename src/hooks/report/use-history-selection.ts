@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { EVENT_TYPES, type EventType } from "@/domain/event";
 import {
-  resolveRange,
+  closeRange,
   countEventsByType,
   filterEventsByRange,
   getPresetRange,
@@ -35,7 +35,7 @@ export function useHistorySelection(animalId: string) {
     /** Oldest first. */
     events: eventsInRange.filter(({ type }) => types.includes(type)),
     countsByType: countEventsByType(eventsInRange),
-    range: resolveRange(range, allEvents, today),
+    range: closeRange(range, allEvents, today),
     /** Undefined for a custom range. */
     preset: RANGE_PRESETS.find(matchesPreset),
     types,

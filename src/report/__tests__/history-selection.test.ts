@@ -1,6 +1,6 @@
 import { buildAnimal, buildFeeding } from "@test/builders";
 
-import { resolveRange, filterEventsByRange, getPresetRange } from "../history-selection";
+import { closeRange, filterEventsByRange, getPresetRange } from "../history-selection";
 
 const animal = buildAnimal();
 const events = [
@@ -23,13 +23,13 @@ it("counts today as one of the 30 days", () => {
   });
 });
 
-it("resolves an open range from the first event to today", () => {
-  expect(resolveRange({}, events, "2027-01-10")).toEqual({
+it("closes an open range from the first event to today", () => {
+  expect(closeRange({}, events, "2027-01-10")).toEqual({
     startDate: "2027-01-02",
     endDate: "2027-01-10",
   });
 });
 
 it("extends an open range to an event after today", () => {
-  expect(resolveRange({}, events, "2027-01-04").endDate).toBe("2027-01-06");
+  expect(closeRange({}, events, "2027-01-04").endDate).toBe("2027-01-06");
 });

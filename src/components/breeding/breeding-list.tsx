@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 
 import { PanelSegment, SectionLabel } from "@/components/ui/panel";
 import { useTabBarInset } from "@/components/ui/tab-screen";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { ClutchSummary } from "@/domain/breeding/breeding-overview";
 import type { BreedingListItem } from "@/hooks/breeding/use-breeding-list";
 import type { LayCancellation } from "@/hooks/breeding/use-lay-cancellation";
@@ -55,12 +55,11 @@ export function BreedingList({ items, layCancellation, openMenu }: BreedingListP
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: tabBarInset + 24 }}
     />
   );

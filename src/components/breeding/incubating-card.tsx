@@ -27,13 +27,47 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function LabeledDate({ label, text, isEnd }: { label: string; text: string; isEnd?: boolean }) {
+type IncubationDatesProps = { layDateText: string; progressText: string; hatchDateText: string };
+
+function IncubationDates({ layDateText, progressText, hatchDateText }: IncubationDatesProps) {
+  const [layLabel, progress, hatchLabel] = [
+    t("breeding.summary.laid"),
+    progressText,
+    t("breeding.expected.hatchDate"),
+  ].map((text) => (
+    <Text key={text} variant="caption" tone="secondary" className="shrink">
+      {text}
+    </Text>
+  ));
+  const layDate = <Text variant="data">{layDateText}</Text>;
+  const hatchDate = <Text variant="data">{hatchDateText}</Text>;
+
+  if (useIsLargeText()) {
+    return (
+      <View className="gap-2">
+        {progress}
+        <View>
+          {layLabel}
+          {layDate}
+        </View>
+        <View>
+          {hatchLabel}
+          {hatchDate}
+        </View>
+      </View>
+    );
+  }
   return (
-    <View className={isEnd ? "items-end" : ""}>
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
-      <Text variant="data">{text}</Text>
+    <View>
+      <View className="flex-row justify-between gap-2">
+        {layLabel}
+        {progress}
+        {hatchLabel}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        {layDate}
+        {hatchDate}
+      </View>
     </View>
   );
 }
@@ -42,7 +76,6 @@ export function IncubatingCard({ summary, onPress }: { summary: ClutchSummary; o
   const { mother, clutch, expectedHatchDate, partnerNames } = summary;
   const today = useToday();
   const formatter = useFormatter();
-  const isLargeText = useIsLargeText();
 
   const layDate = getEventDate(clutch);
   const day = Math.max(0, countDaysBetween(layDate, today));
@@ -98,24 +131,11 @@ export function IncubatingCard({ summary, onPress }: { summary: ClutchSummary; o
         </View>
         <EggRow clutch={clutch} />
         {total !== undefined && <ProgressBar label={progressText} fraction={day / total} />}
-        <AdaptiveRow>
-          <LabeledDate
-            label={t("breeding.summary.laid")}
-            text={formatter.formatDate(layDate, today)}
-          />
-          <Text
-            variant="caption"
-            tone="secondary"
-            className={isLargeText ? "" : "shrink text-center"}
-          >
-            {progressText}
-          </Text>
-          <LabeledDate
-            label={t("breeding.expected.hatchDate")}
-            text={hatchDateText}
-            isEnd={!isLargeText}
-          />
-        </AdaptiveRow>
+        <IncubationDates
+          layDateText={formatter.formatDate(layDate, today)}
+          progressText={progressText}
+          hatchDateText={hatchDateText}
+        />
       </Pressable>
       {isDueSoon && (
         <CardButton

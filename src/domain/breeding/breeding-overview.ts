@@ -55,12 +55,14 @@ function getPartnerNames(
 /** A clutch has the partners of the matings that it closed, or else those of an earlier clutch. */
 function summarizeClutches(history: BreedingHistory, animalsById: AnimalsById): ClutchSummary[] {
   const { mother, matings, clutches } = history;
+  const matingDates = matings.map(getEventDate);
   let closedMatings: MatingEvent[] = [];
   let startIndex = 0;
   return clutches.map((clutch) => {
     const layDate = getEventDate(clutch);
     let endIndex = startIndex;
-    while (matings[endIndex] && getEventDate(matings[endIndex]!) <= layDate) endIndex += 1;
+    while (endIndex < matings.length && (matingDates[endIndex] ?? MAX_DATE) <= layDate)
+      endIndex += 1;
     if (endIndex > startIndex) closedMatings = matings.slice(startIndex, endIndex);
     startIndex = endIndex;
 

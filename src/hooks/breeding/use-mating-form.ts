@@ -8,7 +8,7 @@ import {
 } from "@/domain/breeding/breeding-history";
 import { findMother, getParticipants, getPartner } from "@/domain/breeding/mating";
 import { sortPartnerCandidates } from "@/domain/breeding/partner-candidates";
-import { findSpeciesHints, LAY_REFERENCES } from "@/domain/breeding/species-hints";
+import { findSpeciesHints } from "@/domain/breeding/species-hints";
 import { indexById } from "@/domain/collection";
 import { getTimestampDate } from "@/domain/dates";
 import { getEventDate, type MatingEvent } from "@/domain/event";
@@ -44,7 +44,6 @@ export function useMatingForm({ animal, event }: EventFormProps<MatingEvent>) {
   const getReminderNotice = useReminderNotice();
   const animalsById = indexById(records.animals);
   const savedPartner = event && getPartner(event, animal.id, animalsById);
-  const ownLayHints = findSpeciesHints(animal.species)?.layAfter;
 
   /** Returns what follows from the partner and the lay date in `values`. */
   function resolveMating(
@@ -68,7 +67,7 @@ export function useMatingForm({ animal, event }: EventFormProps<MatingEvent>) {
     defaultValues: {
       partnerAnimalId: savedPartner?.animal?.id ?? "",
       partnerName: savedPartner?.animal ? "" : (savedPartner?.name ?? ""),
-      layReference: LAY_REFERENCES.find((reference) => ownLayHints?.[reference]) ?? "pairing",
+      layReference: "pairing",
       referenceDate: today,
       daysUntilLay: "",
       expectedLayDate: event?.expectedLayDate ?? "",

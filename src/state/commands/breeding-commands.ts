@@ -37,9 +37,10 @@ export function cancelLay(store: Store, motherId: string): string[] {
 }
 
 export function reopenLay(store: Store, eventIds: readonly string[]): void {
+  const eventIdSet = new Set(eventIds);
   const savedEvents = store
     .getCollection()
-    .breedingEvents.filter(({ id }) => eventIds.includes(id))
+    .breedingEvents.filter(({ id }) => eventIdSet.has(id))
     .map((event) => ({ ...event, layCancelled: undefined }));
   store.commitTransaction({ savedEvents });
 }

@@ -36,7 +36,11 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { "import/resolver": { typescript: {} }, "import/ignore": ["node_modules"] },
+    settings: {
+      "import/resolver": { typescript: {} },
+      "import/ignore": ["node_modules"],
+      "import/internal-regex": "^@/",
+    },
     rules: {
       "import/order": [
         "error",

@@ -1,5 +1,5 @@
 import type { Animal } from "@/domain/animal";
-import { getPartner } from "@/domain/breeding/mating";
+import { findMother, getPartner } from "@/domain/breeding/mating";
 import type { LocalDate } from "@/domain/dates";
 import type { AnimalEvent, EggsEvent, MatingEvent } from "@/domain/event";
 import type { WeightUnit } from "@/domain/settings";
@@ -29,9 +29,12 @@ function describeMating(event: MatingEvent, context: EventContext): EventDescrip
   const expectedLay =
     event.expectedLayDate &&
     t("timeline.event.layExpected", { date: context.formatDate(event.expectedLayDate) });
+  // Deleting the mother also sets `layCancelled`, which then says nothing about her eggs.
+  const hasMother = findMother(event, context.animalsById)?.sex !== "male";
+  const cancelledLay = hasMother ? t("timeline.event.layCancelled") : "";
   return {
     title: name ? t("timeline.event.pairedWith", { name }) : t("timeline.event.paired"),
-    detail: event.layCancelled ? t("timeline.event.layCancelled") : (expectedLay ?? ""),
+    detail: event.layCancelled ? cancelledLay : (expectedLay ?? ""),
   };
 }
 

@@ -49,7 +49,7 @@ export function TimelineHeader({ animal, timeline }: { animal: Animal; timeline:
         label={t("timeline.tabs.label")}
         options={TAB_OPTIONS}
         value={timeline.tab}
-        onChange={timeline.setTab}
+        onChange={(tab) => timeline.setTab(tab)}
       />
       {timeline.tab === "weight" ? (
         <>

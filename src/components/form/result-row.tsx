@@ -28,7 +28,7 @@ export function ResultRow({ icon, title, caption, value }: ResultRowProps) {
           ) : null}
         </View>
         {value ? (
-          <Text variant="dataLarge" tone="accent">
+          <Text variant="dataLarge" tone="accent" className="shrink-0">
             {value}
           </Text>
         ) : null}

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { WelcomeScreen } from "@/components/welcome/welcome-screen";
 import { useInitialLink } from "@/hooks/labels/use-initial-link";
 import { useReminderResponses } from "@/hooks/reminders/use-reminder-responses";
 import { useSettings } from "@/hooks/use-collection";
@@ -35,8 +36,7 @@ function useNavigationTheme() {
   };
 }
 
-export function RootNavigator() {
-  const { onboardingDone } = useSettings();
+function RootStack() {
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   useReminderResponses();
@@ -53,14 +53,12 @@ export function RootNavigator() {
           fullScreenGestureEnabled: false,
           animation: isMotionReduced ? "fade" : "default",
         })}
-      >
-        <Stack.Protected guard={onboardingDone} redirectTo={{ name: "welcome" }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!onboardingDone} redirectTo={{ name: "(tabs)" }}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
+      />
     </ThemeProvider>
   );
+}
+
+/** The stack mounts after first launch, and then opens the link that started the app, if any. */
+export function RootNavigator() {
+  return useSettings().onboardingDone ? <RootStack /> : <WelcomeScreen />;
 }

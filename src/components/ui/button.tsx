@@ -41,7 +41,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useThemeColors();
   const { tone, className: variantClass } = VARIANTS[variant];
-  const sizeClass = isCompact ? "min-h-11 min-w-14 px-3" : "min-h-12 px-4";
+  const sizeClass = isCompact ? "min-h-11 min-w-14 px-3" : "min-h-12 px-3";
   return (
     <Pressable
       role="button"
@@ -49,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => void onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-sheet py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-50" : ""} ${className}`}
+      className={`flex-row items-center justify-center gap-1.5 rounded-sheet py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-50" : ""} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

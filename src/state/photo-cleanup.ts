@@ -1,6 +1,5 @@
+import { hasSetAsideValues } from "./storage/set-aside";
 import type { Store } from "./store";
-
-const SET_ASIDE_KEY_PREFIX = "set-aside/";
 
 function getReferencedPhotoUris(store: Store): Set<string | undefined> {
   const { animals, terrariums } = store.getCollection();
@@ -25,7 +24,7 @@ export async function removeOrphanedPhotos(store: Store): Promise<void> {
   const { storage, photoStorage, logger } = store.services;
   try {
     // A value that failed to load may reference any of the files.
-    if (storage.getAllKeys().some((key) => key.startsWith(SET_ASIDE_KEY_PREFIX))) return;
+    if (hasSetAsideValues(storage)) return;
     const photoUris = await photoStorage.listPhotoUris();
     const referencedUris = getReferencedPhotoUris(store);
     const orphanedUris = photoUris.filter((photoUri) => !referencedUris.has(photoUri));

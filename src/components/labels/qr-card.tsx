@@ -1,10 +1,11 @@
 import type { Ref } from "react";
-import { View } from "react-native";
+import { View, type ViewInstance } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { Text } from "@/components/ui/text";
 import { palette } from "@/constants/theme";
 import { createRecordLink } from "@/domain/record-link";
+import { useIsLargeText } from "@/hooks/use-theme";
 import { t } from "@/i18n";
 import type { RecordLabel } from "@/report/label-html";
 
@@ -14,7 +15,8 @@ const QUIET_ZONE = CODE_SIZE / 8;
 const CARD_COLOR = "#FFFFFF";
 
 /** Dark on white in both color schemes, as scanners expect. `ref` is the view to capture. */
-export function QrCard({ label, ref }: { label: RecordLabel; ref: Ref<View> }) {
+export function QrCard({ label, ref }: { label: RecordLabel; ref: Ref<ViewInstance> }) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="overflow-hidden rounded-sheet border border-border">
       <View ref={ref} collapsable={false} style={{ width: CODE_SIZE, backgroundColor: CARD_COLOR }}>
@@ -31,7 +33,11 @@ export function QrCard({ label, ref }: { label: RecordLabel; ref: Ref<View> }) {
           />
         </View>
         <View className="gap-1 px-5 pb-6">
-          <Text variant="title" className="text-center" style={{ color: palette.light.primary }}>
+          <Text
+            variant={isLargeText ? "subtitle" : "title"}
+            className="text-center"
+            style={{ color: palette.light.primary }}
+          >
             {label.name}
           </Text>
           {label.caption ? (

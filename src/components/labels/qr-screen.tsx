@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { View } from "react-native";
+import { View, type ViewInstance } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Columns } from "@/components/ui/columns";
@@ -13,7 +13,7 @@ import type { RecordLabel } from "@/report/label-html";
 import { QrCard } from "./qr-card";
 
 export function QrScreen(label: RecordLabel) {
-  const cardRef = useRef<View>(null);
+  const cardRef = useRef<ViewInstance>(null);
   const { pendingOutput, startOutput } = useLabelOutput(label, cardRef);
   const buttons = (
     <Columns>

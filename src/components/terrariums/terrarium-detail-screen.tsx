@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +7,7 @@ import { HeroBar, useHeroScroll } from "@/components/ui/hero";
 import { IconButton } from "@/components/ui/icon-button";
 import { Panel, PanelSegment, Section } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
+import { VirtualList } from "@/components/ui/virtual-list";
 import type { Terrarium } from "@/domain/terrarium";
 import { useTerrariumDeletion } from "@/hooks/terrariums/use-terrarium-deletion";
 import { useOccupants } from "@/hooks/terrariums/use-terrarium-summary";
@@ -60,14 +60,13 @@ export function TerrariumDetailScreen({ terrarium }: { terrarium: Terrarium }) {
         <IconButton
           icon="delete"
           label={t("terrariums.deletion.action")}
-          onPress={requestDeletion}
+          onPress={() => void requestDeletion()}
         />
       </HeroBar>
-      <FlashList
+      <VirtualList
         data={occupants}
         keyExtractor={(animal) => animal.id}
         onScroll={onScroll}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
         ListHeaderComponent={
           <TerrariumHeader terrarium={terrarium} occupantCount={occupants.length} groups={groups} />

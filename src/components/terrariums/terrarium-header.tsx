@@ -8,6 +8,7 @@ import { SectionLabel } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
 import type { TerrariumSummary } from "@/hooks/terrariums/use-terrarium-summary";
 import { useFormatter } from "@/hooks/use-runtime";
+import { useIsLargeText } from "@/hooks/use-theme";
 import { t } from "@/i18n";
 import { describeDimensions } from "@/i18n/describe-terrarium";
 
@@ -15,12 +16,13 @@ import { OccupantBadge } from "./occupant-badge";
 
 export function TerrariumHeader({ terrarium, occupantCount, groups }: TerrariumSummary) {
   const dimensions = describeDimensions(terrarium, useFormatter());
+  const isLargeText = useIsLargeText();
   return (
     <>
       <HeroImage record={terrarium} groups={groups} />
       <View className="gap-3 px-4 pb-2.5">
         <View className="gap-1">
-          <Text role="heading" variant="headline">
+          <Text role="heading" variant={isLargeText ? "title" : "headline"}>
             {terrarium.name}
           </Text>
           <AdaptiveRow>

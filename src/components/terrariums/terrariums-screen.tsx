@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 
 import { ScanButton } from "@/components/labels/scan-button";
@@ -7,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from "@/components/ui/floating-add-button";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { TabScreen, useTabBarInset } from "@/components/ui/tab-screen";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { useTerrariumSummaries } from "@/hooks/terrariums/use-terrarium-summary";
 import { t } from "@/i18n";
 
@@ -33,10 +33,9 @@ export function TerrariumsScreen() {
         </ScreenScrollView>
       ) : (
         <>
-          <FlashList
+          <VirtualList
             data={summaries}
             keyExtractor={({ terrarium }) => terrarium.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
               paddingHorizontal: 16,
               paddingBottom: tabBarInset + FLOATING_BUTTON_CLEARANCE,

@@ -1,5 +1,5 @@
 import { useState, type RefObject } from "react";
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 import { t } from "@/i18n";
 import { createFileName } from "@/report/file-name";
@@ -13,7 +13,7 @@ import { useAction } from "../use-action";
 type LabelOutput = "share" | "print";
 
 /** Shares the view of `cardRef` as an image, or prints `label`. */
-export function useLabelOutput(label: RecordLabel, cardRef: RefObject<View | null>) {
+export function useLabelOutput(label: RecordLabel, cardRef: RefObject<ViewInstance | null>) {
   const { device, printer, sharing } = useServices();
   const runAction = useAction();
   const [pendingOutput, setPendingOutput] = useState<LabelOutput>();

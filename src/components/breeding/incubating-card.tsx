@@ -112,7 +112,9 @@ export function IncubatingCard({ summary, onPress }: { summary: ClutchSummary; o
           <AnimalAvatar animal={mother} />
           <AdaptiveRow className="flex-1">
             <View className="shrink grow">
-              <Text variant="subtitle">{mother.name}</Text>
+              <Text variant="subtitle" numberOfLines={3}>
+                {mother.name}
+              </Text>
               {subtitle ? (
                 <Text variant="caption" tone="secondary">
                   {subtitle}

@@ -3,7 +3,7 @@ import type { MatingEvent } from "../event";
 
 export type AnimalsById = ReadonlyMap<string, Animal>;
 
-export type Participants = Pick<MatingEvent, "animalId" | "partnerAnimalId" | "partnerName">;
+type Participants = Pick<MatingEvent, "animalId" | "partnerAnimalId" | "partnerName">;
 
 /** The other participant of a mating. `animal` is absent for a partner outside the collection. */
 export type Partner = { animal: Animal | undefined; name: string | undefined };

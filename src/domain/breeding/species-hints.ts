@@ -3,7 +3,7 @@ import { findSpeciesName, type SpeciesName } from "../species";
 export const LAY_REFERENCES = ["pairing", "ovulation", "shed"] as const;
 
 /** The occurrence from which the days until laying are counted. "shed" is the pre-lay shed. */
-export type LayReference = (typeof LAY_REFERENCES)[number];
+type LayReference = (typeof LAY_REFERENCES)[number];
 
 export type DayRange = readonly [minDays: number, maxDays: number];
 
@@ -16,7 +16,7 @@ type SpeciesFigures = {
   sources: readonly string[];
 };
 
-export type SpeciesHints = SpeciesFigures & { name: SpeciesName };
+type SpeciesHints = SpeciesFigures & { name: SpeciesName };
 
 const INCUBATION_TABLE_URL =
   "https://incubatorwarehouse.com/en-au/pages/reptile-incubation-time-and-temperature";

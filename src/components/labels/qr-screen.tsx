@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { View, type ViewInstance } from "react-native";
 
+import { AdaptiveRow } from "@/components/ui/adaptive-row";
 import { Button } from "@/components/ui/button";
-import { Columns } from "@/components/ui/columns";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { Text } from "@/components/ui/text";
@@ -16,21 +16,23 @@ export function QrScreen(label: RecordLabel) {
   const cardRef = useRef<ViewInstance>(null);
   const { pendingOutput, startOutput } = useLabelOutput(label, cardRef);
   const buttons = (
-    <Columns>
+    <AdaptiveRow>
       <Button
         label={t("labels.qr.share")}
         icon="share"
         variant="tonal"
         isBusy={pendingOutput === "share"}
+        className="grow"
         onPress={() => startOutput("share")}
       />
       <Button
         label={t("labels.qr.print")}
         icon="print"
         isBusy={pendingOutput === "print"}
+        className="grow"
         onPress={() => startOutput("print")}
       />
-    </Columns>
+    </AdaptiveRow>
   );
   return (
     <StackScreen title={t("labels.qr.title")} footer={buttons}>

@@ -37,6 +37,7 @@ export function DueRow({ animal, previousAnimal, isOverdue, actions }: DueRowPro
     ? describeLoggedAnimal(animal, previousAnimal, today, formatter)
     : describeDueAnimal(animal, isOverdue, today, formatter);
   const dueTone = isOverdue ? "danger" : "warning";
+  const undoVariant = isStacked ? "tonal" : "link";
   const buttonProps = {
     isCompact: true,
     isDisabled: isCoolingDown,
@@ -73,18 +74,8 @@ export function DueRow({ animal, previousAnimal, isOverdue, actions }: DueRowPro
             </Text>
           </View>
         </Pressable>
-        {previousAnimal ? (
-          <View className="flex-row">
-            <Button
-              {...buttonProps}
-              label={t("feeding.tab.undo")}
-              accessibilityLabel={t("feeding.tab.undoLabel", { name })}
-              variant={isStacked ? "tonal" : "link"}
-              onPress={() => runWithCooldown(() => actions.undo([previousAnimal]))}
-            />
-          </View>
-        ) : (
-          <View className="flex-row gap-1.5">
+        <View className="flex-row gap-1.5">
+          {!previousAnimal && (
             <Button
               {...buttonProps}
               label={t("feeding.refused")}
@@ -92,25 +83,29 @@ export function DueRow({ animal, previousAnimal, isOverdue, actions }: DueRowPro
               variant="neutral"
               onPress={() => runWithCooldown(() => actions.logOutcome(animal, "refused"))}
             />
-            <Button
-              {...buttonProps}
-              label={t("feeding.ate")}
-              accessibilityLabel={t("feeding.tab.ateLabel", { name })}
-              onPress={() => runWithCooldown(() => actions.logOutcome(animal, "ate"))}
-            />
-          </View>
-        )}
+          )}
+          {/* One button is both Ate and Undo, so that a screen reader keeps its focus. */}
+          <Button
+            {...buttonProps}
+            label={t(previousAnimal ? "feeding.tab.undo" : "feeding.ate")}
+            accessibilityLabel={t(
+              previousAnimal ? "feeding.tab.undoLabel" : "feeding.tab.ateLabel",
+              { name },
+            )}
+            variant={previousAnimal ? undoVariant : "primary"}
+            onPress={() =>
+              runWithCooldown(() =>
+                previousAnimal ? actions.undo([previousAnimal]) : actions.logOutcome(animal, "ate"),
+              )
+            }
+          />
+        </View>
       </View>
-      {refusals ? <RefusalNote text={refusals} /> : null}
-    </View>
-  );
-}
-
-/** Hidden from screen readers, because the label of the row contains `text`. */
-function RefusalNote({ text }: { text: string }) {
-  return (
-    <View aria-hidden className="flex-row">
-      <Badge icon="refused" label={text} />
+      {refusals ? (
+        <View aria-hidden className="flex-row">
+          <Badge icon="refused" label={refusals} />
+        </View>
+      ) : null}
     </View>
   );
 }

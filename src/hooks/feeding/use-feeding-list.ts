@@ -82,10 +82,12 @@ function useFeedingSession() {
   return { snapshots, actions };
 }
 
-/** `batchAnimals` are the previous states of the animals that `logRemaining` logged. */
+/** `batchAnimals` are the previous states of the animals whose feeding `logRemaining` logged. */
 export function useFeedingList() {
   const { snapshots, actions } = useFeedingSession();
-  const list = buildFeedingList(useAnimals(), snapshots, useNow());
+  const animals = useAnimals();
+  const now = useNow();
+  const list = buildFeedingList(animals, snapshots, now);
   const batchAnimals = [...list.sections.overdue, ...list.sections.today].flatMap(
     ({ previousAnimal }) =>
       previousAnimal && snapshots.get(previousAnimal.id)?.isFromBatch ? [previousAnimal] : [],

@@ -55,34 +55,33 @@ it("stays due on 17 Jan after a feeding backdated to 2 Jan", async () => {
 });
 
 describe("across time zones", () => {
-  it("keeps 18:00 local time when daylight saving starts", async () => {
-    jest.setSystemTime(new Date("2027-03-21T10:00:00"));
-    const { services, animalUrl } = seedAnimal();
+  it.each([
+    {
+      rule: "keeps 18:00 local time when daylight saving starts",
+      fedOn: "2027-03-21",
+      schedule: { feedIntervalDays: 7, feedTime: "18:00" },
+      expected: "2027-03-28T16:00:00.000Z",
+    },
+    {
+      rule: "moves a time that daylight saving skips from 02:30 to 03:30",
+      fedOn: "2027-03-27",
+      schedule: { feedIntervalDays: 1, feedTime: "02:30" },
+      expected: "2027-03-28T01:30:00.000Z",
+    },
+    {
+      rule: "schedules the first occurrence of a time that daylight saving repeats",
+      fedOn: "2027-10-30",
+      schedule: { feedIntervalDays: 1, feedTime: "02:30" },
+      expected: "2027-10-31T00:30:00.000Z",
+    },
+  ])("$rule", async ({ fedOn, schedule, expected }) => {
+    jest.setSystemTime(new Date(`${fedOn}T10:00:00`));
+    const { services, animalUrl } = seedAnimal(schedule);
     await launchApp(services, animalUrl);
 
     await logFeeding();
 
-    expect(listReminderTimes(services)).toEqual(["2027-03-28T16:00:00.000Z"]);
-  });
-
-  it("moves a time that daylight saving skips from 02:30 to 03:30", async () => {
-    jest.setSystemTime(new Date("2027-03-27T10:00:00"));
-    const { services, animalUrl } = seedAnimal({ feedIntervalDays: 1, feedTime: "02:30" });
-    await launchApp(services, animalUrl);
-
-    await logFeeding();
-
-    expect(listReminderTimes(services)).toEqual(["2027-03-28T01:30:00.000Z"]);
-  });
-
-  it("schedules the first occurrence of a time that daylight saving repeats", async () => {
-    jest.setSystemTime(new Date("2027-10-30T10:00:00"));
-    const { services, animalUrl } = seedAnimal({ feedIntervalDays: 1, feedTime: "02:30" });
-    await launchApp(services, animalUrl);
-
-    await logFeeding();
-
-    expect(listReminderTimes(services)).toEqual(["2027-10-31T00:30:00.000Z"]);
+    expect(listReminderTimes(services)).toEqual([expected]);
   });
 
   it("is due on 17 Jan at 18:00 in Berlin after a feeding on 10 Jan in New York", async () => {

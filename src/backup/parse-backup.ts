@@ -16,6 +16,14 @@ import {
 type JsonObject = Record<string, unknown>;
 
 const ID_FIELDS = new Set(["id", "animalId", "terrariumId", "partnerAnimalId"]);
+const TIMESTAMP_FIELDS = new Set([
+  "exportedAt",
+  "occurredAt",
+  "createdAt",
+  "updatedAt",
+  "lastFedAt",
+  "nextFeedAt",
+]);
 
 // `z.array` would copy each list before its records are validated.
 const listSchema = z.custom<unknown[]>(Array.isArray);
@@ -37,12 +45,23 @@ function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-/** Removes the null fields of `object` and converts its ids to lower case, in place. */
+/** Rewrites a space before the time as `T`, and an offset such as `+0100` as `+01:00`. */
+function normalizeTimestamp(text: string): string {
+  const timestamp = text[10] === " " ? text.replace(" ", "T") : text;
+  const offsetSign = timestamp[timestamp.length - 5];
+  return timestamp[10] === "T" && (offsetSign === "+" || offsetSign === "-")
+    ? `${timestamp.slice(0, -2)}:${timestamp.slice(-2)}`
+    : timestamp;
+}
+
+/** Removes the null fields of `object` and normalizes its ids and timestamps, in place. */
 function normalizeFields(object: JsonObject): void {
   for (const field in object) {
     const value = object[field];
     if (value === null) delete object[field];
-    else if (ID_FIELDS.has(field) && typeof value === "string") object[field] = value.toLowerCase();
+    if (typeof value !== "string") continue;
+    if (ID_FIELDS.has(field)) object[field] = value.toLowerCase();
+    else if (TIMESTAMP_FIELDS.has(field)) object[field] = normalizeTimestamp(value);
   }
 }
 

@@ -31,6 +31,8 @@ describe("accepted forms", () => {
     ["null optional fields", text.replace('"grams"', '"note":null,"grams"')],
     ["null photos", text.replace('"photos":{}', '"photos":null')],
     ["unknown keys", text.replaceAll('"id"', '"color":"green","id"')],
+    ["a space before the time", text.replace(/(\d)T(\d)/g, "$1 $2")],
+    ["an offset without a colon", text.replace("+01:00", "+0100")],
     ["upper-case ids", text.replace(/"[0-9a-f-]{36}"/g, (id) => id.toUpperCase())],
   ])("reads %s like the plain file", async (_, variant) => {
     const [plainServices, variantServices] = [createFakeServices(), createFakeServices()];

@@ -22,7 +22,8 @@ export function RecoveryScreen({ error, onRestart }: RecoveryScreenProps) {
 
   if (status === "setAside") {
     return (
-      <MessageScreen>
+      // The key resets the scroll position.
+      <MessageScreen key={status}>
         <EmptyState
           illustration={{ icon: "archive" }}
           title={t("backup.recovery.setAsideTitle")}

@@ -9,7 +9,7 @@ export const backup = {
   title: "Backup",
   export: {
     action: "Export backup",
-    never: "Not exported from this phone yet",
+    never: "No export on this phone yet",
     last: "Last exported {{date}}",
     progressTitle: "Exporting backup",
     failed: "The backup could not be exported",
@@ -26,7 +26,7 @@ export const backup = {
   },
   import: {
     action: "Import backup",
-    hint: "Adds what is missing and replaces nothing",
+    hint: "Adds only what is missing",
     progressTitle: "Importing backup",
     notRecognized: "File not recognised",
     failed: "The backup could not be imported",
@@ -77,7 +77,7 @@ export const backup = {
   },
   rawData: {
     action: "Export raw data",
-    hint: "Includes the damaged data that was set aside",
+    hint: "Includes set-aside data",
     failed: "The raw data could not be exported",
   },
   recovery: {
@@ -91,16 +91,16 @@ export const backup = {
       journal: "The last change was not saved completely.",
     },
     message: "{{cause}} Nothing has been deleted.",
-    rawDataHint: "Save a copy of everything as it is stored",
+    rawDataHint: "Save a copy as it is stored",
     setAside: "Set aside and import a backup",
-    setAsideHint: "The damaged part is kept, and the rest stays in use",
+    setAsideHint: "The damaged part is kept",
     confirmTitle: "Set the damaged data aside?",
     confirmMessage:
       "It stays on this phone, but Mossback no longer shows it. A backup brings back what it held on the day of that backup.",
     confirm: "Set aside",
     setAsideTitle: "Damaged data set aside",
     setAsideMessage:
-      "Import your latest backup to bring back what is missing. Your other records stay as they are.",
+      "Import your latest backup to bring back what is missing. Other records are not changed.",
     continue: "Continue without a backup",
     newerTitle: "Update Mossback",
     newerMessage:

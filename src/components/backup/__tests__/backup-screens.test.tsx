@@ -140,7 +140,7 @@ describe("export", () => {
   it("shares a JSON file and shows the date", async () => {
     const services = seedAnimalWithPhoto();
     await launchApp(services, "/settings");
-    expect(screen.getByText("Not exported from this phone yet")).toBeOnTheScreen();
+    expect(screen.getByText("No export on this phone yet")).toBeOnTheScreen();
 
     await pressAndWait(/^Export backup/);
 
@@ -181,6 +181,6 @@ describe("export", () => {
     await pressAndWait(/^Export backup/);
 
     expect(screen.getByText("The backup could not be exported")).toBeOnTheScreen();
-    expect(screen.getByText("Not exported from this phone yet")).toBeOnTheScreen();
+    expect(screen.getByText("No export on this phone yet")).toBeOnTheScreen();
   });
 });

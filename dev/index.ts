@@ -1,5 +1,5 @@
 // Must precede NativeWind's runtime, which reads the darkMode flag on load.
-import "../src/global.css";
+import "./tailwind.css";
 import "./preview.css";
 import "@expo/metro-runtime";
 

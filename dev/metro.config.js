@@ -1,11 +1,12 @@
 const path = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 module.exports = withNativeWind(config, {
-  input: path.join(repositoryRoot, "src/global.css"),
+  input: path.join(__dirname, "tailwind.css"),
   configPath: path.join(__dirname, "tailwind.config.js"),
   inlineRem: 16,
 });

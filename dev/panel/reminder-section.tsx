@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+
 import { Button } from "@/components/ui/button";
 import { PanelRow, RowPanel, Section } from "@/components/ui/panel";
 import { SwitchRow } from "@/components/ui/switch-row";

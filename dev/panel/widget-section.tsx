@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+
 import { ListRow } from "@/components/ui/list-row";
 import { RowPanel, Section } from "@/components/ui/panel";
 import { t } from "@/i18n";

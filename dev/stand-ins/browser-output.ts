@@ -1,4 +1,5 @@
 import { Asset } from "expo-asset";
+
 import { FONT_FAMILIES } from "@/constants/theme";
 import type { Printer } from "@/services/printer";
 import type { Sharing } from "@/services/sharing";

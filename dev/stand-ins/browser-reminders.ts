@@ -1,5 +1,6 @@
 import type { FakePermissions } from "@test/fakes/fake-permissions";
 import { createFakeReminders } from "@test/fakes/fake-reminders";
+
 import type { Reminder } from "@/domain/reminder";
 
 const STORAGE_KEY = "mossback-reminders";

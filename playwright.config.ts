@@ -5,7 +5,16 @@ import { findChromium } from "./e2e/support/find-chromium";
 const PORT = 4173;
 
 export default defineConfig({
-  testDir: "e2e",
+  projects: [
+    { name: "e2e", testDir: "e2e" },
+    {
+      name: "screenshots",
+      testDir: "e2e",
+      testMatch: "screenshots.ts",
+      use: { deviceScaleFactor: 2 },
+    },
+    { name: "paint", testDir: "benchmarks", testMatch: "paint.ts", timeout: 600_000 },
+  ],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
@@ -15,6 +24,7 @@ export default defineConfig({
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     locale: "en-GB",
     timezoneId: "Europe/Berlin",
     launchOptions: { executablePath: findChromium() },
@@ -25,7 +35,6 @@ export default defineConfig({
     : {
         command: `serve --single --no-request-logging --listen tcp://localhost:${PORT} dev/dist`,
         port: PORT,
-        cwd: __dirname,
         env: { NO_UPDATE_CHECK: "1" },
       },
 });

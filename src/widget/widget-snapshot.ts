@@ -50,12 +50,12 @@ function describeOverdue(dueAt: Date, today: LocalDate, formatter: Formatter): s
   const dueDate = toLocalDate(dueAt);
   const dayCount = countDaysBetween(dueDate, today);
   if (dayCount === 0)
-    return t("format.overdueToday", { time: formatter.formatTime(toClockTime(dueAt)) });
+    return t("widget.overdueSince", { when: formatter.formatTime(toClockTime(dueAt)) });
   const day =
     dayCount < DAYS_PER_WEEK
       ? formatter.formatWeekday(dueDate)
       : formatter.formatDate(dueDate, today);
-  return t("widget.overdueSince", { day });
+  return t("widget.overdueSince", { when: day });
 }
 
 function createFeeding(animal: WidgetAnimal, now: Date, formatter: Formatter): WidgetFeeding {

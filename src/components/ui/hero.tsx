@@ -1,9 +1,11 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SCRIM_COLOR } from "@/constants/theme";
 import type { SpeciesGroup } from "@/domain/species";
 import { goBack } from "@/hooks/navigation";
 import { t } from "@/i18n";
@@ -44,6 +46,13 @@ export function HeroImage({ record, groups }: HeroImageProps) {
         silhouetteSize={groups.length > 1 ? 84 : 144}
         topInset={insets.top + 36}
       />
+      {/* Keeps the light status bar readable on a bright photo. */}
+      {record.photoUri && (
+        <LinearGradient
+          colors={[SCRIM_COLOR, "transparent"]}
+          style={{ position: "absolute", top: 0, width: "100%", height: insets.top * 2 }}
+        />
+      )}
       <View className="-mb-6 h-12 rounded-t-sheet bg-background" />
     </View>
   );

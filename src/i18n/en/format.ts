@@ -10,7 +10,7 @@ export const format = {
   pieces_other: "{{quantity}} pieces",
   interval_one: "Every day",
   interval_other: "Every {{count}} days",
-  overdueToday: "Overdue since {{time}}",
+  overdueToday: "Overdue {{time}}",
   overdue_one: "{{count}} day overdue",
   overdue_other: "{{count}} days overdue",
   paused: "Paused until {{date}}",

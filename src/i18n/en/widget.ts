@@ -1,5 +1,5 @@
 export const widget = {
-  overdueSince: "Overdue since {{day}}",
+  overdueSince: "Overdue since {{when}}",
   /** The layouts receive these as plain strings and replace `{{count}}` themselves. */
   layout: {
     heading: "NEXT FEEDING",

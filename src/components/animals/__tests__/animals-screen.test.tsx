@@ -46,7 +46,7 @@ describe("Animals tab", () => {
 
     await advanceTime(2 * 60_000);
 
-    expect(getCardLabels()).toEqual(["Juno, Overdue since 10:02"]);
+    expect(getCardLabels()).toEqual(["Juno, Overdue 10:02"]);
   });
 
   it("remembers the list layout after a relaunch", async () => {

@@ -14,7 +14,7 @@ export type ModelAnimal = {
 
 type ExpectedReminder = { kind: string; fireAt: number; animalIds: string[] };
 
-export function getDayInstant(day: number, time: string): number {
+function getDayInstant(day: number, time: string): number {
   const [hours, minutes] = time.split(":").map(Number);
   return new Date(2027, 0, day, hours, minutes).getTime();
 }

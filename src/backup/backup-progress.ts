@@ -1,4 +1,4 @@
-export type BackupStep = "read" | "validate" | "writePhotos" | "commit" | "records" | "readPhotos";
+type BackupStep = "read" | "validate" | "writePhotos" | "commit" | "records" | "readPhotos";
 
 /** `fraction` is the completed part of the whole export or import, from 0 to 1. */
 export type BackupProgress = { step: BackupStep; fraction: number };

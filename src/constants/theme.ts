@@ -4,7 +4,7 @@ import palette from "./palette.json";
 
 export { palette };
 
-export type ColorName = keyof typeof palette.light;
+type ColorName = keyof typeof palette.light;
 export type ThemeColors = Record<ColorName, string>;
 
 /** PostScript names: the phones embed the files, and iOS resolves a font by this name. */

@@ -50,5 +50,4 @@ export const animalSchema = z.object({
 });
 
 export type Animal = z.infer<typeof animalSchema>;
-export type Sex = z.infer<typeof sexSchema>;
 export type AnimalStatus = z.infer<typeof animalStatusSchema>;

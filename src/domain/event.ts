@@ -7,7 +7,6 @@ export const EVENT_TYPES = ["feeding", "weight", "mating", "eggs", "molt", "illn
 
 export const dayIntervalSchema = z.int().min(1).max(365);
 export const quantityUnitSchema = z.enum(["pieces", "g"]);
-export const gramsSchema = z.number().positive();
 export const moltResultSchema = z.enum(["complete", "partial", "stuck"]);
 
 export const mealSchema = z.object({
@@ -35,7 +34,7 @@ const feedingEventSchema = baseEventSchema.extend({
 
 const weightEventSchema = baseEventSchema.extend({
   type: z.literal("weight"),
-  grams: gramsSchema,
+  grams: z.number().positive(),
 });
 
 const matingEventSchema = baseEventSchema.extend({

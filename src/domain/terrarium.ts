@@ -2,14 +2,12 @@ import { z } from "zod";
 
 import { idSchema, nameSchema, timestampSchema } from "./field-schemas";
 
-export const dimensionSchema = z.number();
-
 export const terrariumSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  widthCm: dimensionSchema.optional(),
-  depthCm: dimensionSchema.optional(),
-  heightCm: dimensionSchema.optional(),
+  widthCm: z.number().optional(),
+  depthCm: z.number().optional(),
+  heightCm: z.number().optional(),
   notes: z.string().optional(),
   /** Relative to the document directory. */
   photoUri: z.string().optional(),

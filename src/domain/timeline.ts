@@ -1,7 +1,7 @@
 import type { LocalDate } from "./dates";
 import { getEventDate, type AnimalEvent, type EventType } from "./event";
 
-export type TimelineRow = {
+type TimelineRow = {
   kind: "event";
   key: string;
   event: AnimalEvent;

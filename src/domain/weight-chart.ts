@@ -5,7 +5,7 @@ import { toInstant, toLocalDate, type LocalDate } from "./dates";
 import { getEventDate, type WeightEvent } from "./event";
 import { MIN_GRAMS } from "./weight";
 
-export type DatePrecision = "day" | "month" | "year";
+type DatePrecision = "day" | "month" | "year";
 
 export type ChartLabelFormat = {
   formatGrams(grams: number): string;

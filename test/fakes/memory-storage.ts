@@ -1,7 +1,5 @@
 import type { KeyValueStorage } from "@/services/key-value-storage";
 
-export type MemoryStorage = ReturnType<typeof createMemoryStorage>;
-
 export function createMemoryStorage(entries: Iterable<[string, string]> = []) {
   const values = new Map(entries);
   const readKeys: string[] = [];

@@ -16,7 +16,7 @@ import { useRecordForm, type FormController } from "./use-record-form";
 export const eventInputShape = { occurredAt: occurredAtInput, note: noteInput };
 
 export type EventDraft = { occurredAt: string; note: string };
-export type EventIdentity = ReturnType<typeof getEventIdentity>;
+type EventIdentity = ReturnType<typeof getEventIdentity>;
 
 /** `event` is absent for a new entry. */
 export type EventFormProps<Event extends AnimalEvent> = { animal: Animal; event?: Event };

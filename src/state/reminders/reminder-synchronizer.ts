@@ -12,7 +12,7 @@ import { createReminderScheduler, type AttemptCall } from "./reminder-scheduler"
 import { saveNotificationIds } from "./save-notification-ids";
 
 /** The outcome of the latest run. A status is undefined while it is unknown. */
-export type ReminderStatus = {
+type ReminderStatus = {
   permission?: PermissionStatus;
   exactAlarms?: ExactAlarmStatus;
   hasPlan: boolean;

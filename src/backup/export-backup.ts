@@ -37,6 +37,21 @@ function serializePhoto(id: string, base64: string, isFirst: boolean): string {
   return `${isFirst ? "" : ","}\n"${id}":"${base64}"`;
 }
 
+/**
+ * Events outlive their animal when the `animals` value is set aside, and an import refuses those.
+ * Such a mating moves to its partner; any other such event is left out.
+ */
+function listImportableBreedingEvents({ animals, breedingEvents }: Collection): AnimalEvent[] {
+  const animalsById = indexById(animals);
+  return breedingEvents.flatMap((event) => {
+    if (animalsById.has(event.animalId)) return event;
+    const partner = event.type === "mating" && animalsById.get(event.partnerAnimalId ?? "");
+    return partner
+      ? { ...event, animalId: partner.id, partnerAnimalId: undefined, partnerName: undefined }
+      : [];
+  });
+}
+
 /** Appends everything before the first photo, one animal at a time. Resolves with the byte count. */
 async function appendRecords(
   store: Store,
@@ -62,15 +77,13 @@ async function appendRecords(
     separator = ",";
   }
 
-  const { animals, breedingEvents } = collection;
+  const { animals } = collection;
   await appendText(serializeHeader(collection, new Date()));
   for (const [index, animal] of animals.entries()) {
     await reportProgress?.({ step: "records", fraction: (0.5 * index) / animals.length });
     await appendEvents(store.getCareEvents(animal.id));
   }
-  // Events outlive their animal when the `animals` value is set aside, and an import refuses those.
-  const animalsById = indexById(animals);
-  await appendEvents(breedingEvents.filter((event) => animalsById.has(event.animalId)));
+  await appendEvents(listImportableBreedingEvents(collection));
   await appendText(`],\n"photos":{`);
   return byteCount;
 }

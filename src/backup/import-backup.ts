@@ -35,7 +35,7 @@ function commitImport(
       : { ...settings, ...backup.settings, onboardingDone: true },
     savedTerrariums: plan.terrariums.map(attachPhoto),
     savedAnimals: plan.animals.map(attachPhoto),
-    savedEvents: plan.events.concat(plan.impliedFeedings),
+    savedEvents: plan.events.concat(plan.impliedFeedings, plan.relinkedMatings),
   });
 }
 

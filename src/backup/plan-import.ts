@@ -1,5 +1,6 @@
 import type { Animal } from "@/domain/animal";
-import type { Identified } from "@/domain/collection";
+import { relinkMating } from "@/domain/breeding/animal-removal";
+import { indexById, type Collection, type Identified } from "@/domain/collection";
 import {
   addCalendarDays,
   countDaysBetween,
@@ -7,10 +8,17 @@ import {
   toTimestamp,
   type Timestamp,
 } from "@/domain/dates";
-import { getEventDate, type AnimalEvent, type EggsEvent, type FeedingEvent } from "@/domain/event";
+import {
+  filterEventsByType,
+  getEventDate,
+  type AnimalEvent,
+  type EggsEvent,
+  type FeedingEvent,
+  type MatingEvent,
+} from "@/domain/event";
 import { summarizeFeedings } from "@/domain/feeding-schedule";
 import type { Terrarium } from "@/domain/terrarium";
-import { getEventIdentity } from "@/state/commands/event-commands";
+import { createImpliedFeeding } from "@/state/commands/feeding-commands";
 import type { Store } from "@/state/store";
 
 import { InvalidBackupError } from "./backup-errors";
@@ -26,6 +34,8 @@ export type ImportPlan = {
   events: AnimalEvent[];
   /** One for each `lastFedAt` that has no accepted feeding. */
   impliedFeedings: FeedingEvent[];
+  /** Stored matings whose deleted participant is among `animals`. */
+  relinkedMatings: MatingEvent[];
 };
 
 function collectIds(...lists: (readonly Identified[])[]): Set<string> {
@@ -91,15 +101,23 @@ function createImpliedFeedings(
   }
   return animals.flatMap(({ id, lastFedAt }) =>
     lastFedAt && !fedAnimalIds.has(id)
-      ? {
-          ...getEventIdentity(store, id),
-          type: "feeding",
-          occurredAt: localizeTimestamp(lastFedAt),
-          refused: false,
-          quantityUnit: "pieces",
-        }
+      ? createImpliedFeeding(store, id, localizeTimestamp(lastFedAt))
       : [],
   );
+}
+
+function relinkMatings(
+  { animals, breedingEvents }: Collection,
+  backup: Backup,
+  newAnimals: readonly Animal[],
+): MatingEvent[] {
+  const storedMatingsById = indexById(filterEventsByType(breedingEvents, "mating"));
+  const animalsById = indexById([...animals, ...newAnimals]);
+  const newAnimalIds = collectIds(newAnimals);
+  return filterEventsByType(backup.events, "mating").flatMap((mating) => {
+    const storedMating = storedMatingsById.get(mating.id);
+    return (storedMating && relinkMating(storedMating, mating, newAnimalIds, animalsById)) ?? [];
+  });
 }
 
 function validateEvents(events: readonly AnimalEvent[], animalIds: Set<string>): void {
@@ -134,11 +152,13 @@ export function planImport(store: Store, backup: Backup): ImportPlan {
   const storedCareEvents = [...animalIds].flatMap((animalId) => store.getCareEvents(animalId));
   const storedEvents = [...storedCareEvents, ...breedingEvents];
   const newEvents = excludeStored(backup.events, storedEvents);
+  const newAnimals = excludeStored(backup.animals, animals).map((animal) =>
+    convertAnimal(store, animal, terrariumIds),
+  );
   return {
     terrariums: excludeStored(backup.terrariums, terrariums),
-    animals: excludeStored(backup.animals, animals).map((animal) =>
-      convertAnimal(store, animal, terrariumIds),
-    ),
+    animals: newAnimals,
+    relinkedMatings: relinkMatings(store.getCollection(), backup, newAnimals),
     events: newEvents.map((event) => convertEvent(event, animalIds)),
     impliedFeedings: createImpliedFeedings(store, backup.animals, storedEvents.concat(newEvents)),
   };

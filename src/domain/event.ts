@@ -5,7 +5,9 @@ import { countSchema, idSchema, localDateSchema, timestampSchema } from "./field
 
 export const EVENT_TYPES = ["feeding", "weight", "mating", "eggs", "molt", "illness"] as const;
 
-export const dayIntervalSchema = z.int().min(1).max(365);
+export const MAX_INTERVAL_DAYS = 365;
+
+export const dayIntervalSchema = z.int().min(1).max(MAX_INTERVAL_DAYS);
 export const quantityUnitSchema = z.enum(["pieces", "g"]);
 export const moltResultSchema = z.enum(["complete", "partial", "stuck"]);
 
@@ -54,6 +56,8 @@ const eggsEventSchema = baseEventSchema
     expectedHatchDate: localDateSchema.optional(),
     actualHatchDate: localDateSchema.optional(),
     hatchedCount: countSchema.optional(),
+    /** The hatchlings that were added as animals. */
+    addedHatchlingCount: countSchema.optional(),
     nextExpectedLayDate: localDateSchema.optional(),
     /** Closes `nextExpectedLayDate`. */
     layCancelled: z.boolean().optional(),

@@ -1,6 +1,7 @@
 import type { Animal } from "@/domain/animal";
 import { indexById, mergeRecords, type Collection, type Identified } from "@/domain/collection";
 import {
+  filterEventsByType,
   isBreedingEvent,
   sortEvents,
   type AnimalEvent,
@@ -61,19 +62,23 @@ function partitionEvents(events: readonly AnimalEvent[] = []) {
   return { breedingEvents, careEventsByAnimalId };
 }
 
-/** Returns `savedAnimals` and the animals whose events changed, with their derived fields. */
+/** Returns the saved animals and those whose feedings changed, with their derived fields. */
 function deriveAnimals(
   animals: readonly Animal[],
-  savedAnimals: readonly Animal[],
+  { savedAnimals = [], savedEvents = [], removedEvents = [] }: Transaction,
   careEventsByAnimalId: Map<string, readonly CareEvent[]>,
   now: Date,
 ): Animal[] {
   const animalsById = indexById(animals);
   const changedAnimalsById = indexById(savedAnimals);
+  const changedFeedings = filterEventsByType(savedEvents.concat(removedEvents), "feeding");
+  const fedAnimalIds = new Set(changedFeedings.map(({ animalId }) => animalId));
   for (const [animalId, events] of careEventsByAnimalId) {
     const animal = changedAnimalsById.get(animalId) ?? animalsById.get(animalId);
     if (!animal) throw new RangeError(`Event has unknown animalId ${animalId}`);
-    changedAnimalsById.set(animalId, { ...animal, ...summarizeFeedings(events) });
+    if (fedAnimalIds.has(animalId)) {
+      changedAnimalsById.set(animalId, { ...animal, ...summarizeFeedings(events) });
+    }
   }
   return [...changedAnimalsById.values()].map((animal) => deriveSchedule(animal, now));
 }
@@ -130,7 +135,7 @@ export function prepareTransaction(
     ANIMALS_KEY,
     collection.animals,
     animalListSchema.parse(
-      deriveAnimals(collection.animals, transaction.savedAnimals ?? [], careEventsByAnimalId, now),
+      deriveAnimals(collection.animals, transaction, careEventsByAnimalId, now),
     ),
     transaction.removedAnimals,
   );

@@ -16,7 +16,7 @@ import { createStore } from "@/state/store";
 const UNKNOWN_ID = "00000000-0000-4000-8000-00000000dead";
 const animal = buildAnimal();
 
-async function importIntoEmptyPhone(fields) {
+async function importIntoEmptyStore(fields) {
   const services = createFakeServices();
   await importText(services, buildBackupText(fields));
   return readRecords(services);
@@ -46,7 +46,7 @@ describe("accepted forms", () => {
   it("reads a photo with an upper-case key and wrapped lines", async () => {
     const photos = { [animal.id.toUpperCase()]: "cGhv\r\ndG8=\r\n" };
 
-    const { animals } = await importIntoEmptyPhone({ animals: [animal], photos });
+    const { animals } = await importIntoEmptyStore({ animals: [animal], photos });
 
     expect(animals[0].photo).toBe("cGhvdG8=");
   });
@@ -54,7 +54,7 @@ describe("accepted forms", () => {
   it("accepts an event in the future", async () => {
     const events = [buildWeight(animal, { occurredAt: "2030-01-01T10:00:00+01:00" })];
 
-    expect((await importIntoEmptyPhone({ animals: [animal], events })).careEvents).toEqual(events);
+    expect((await importIntoEmptyStore({ animals: [animal], events })).careEvents).toEqual(events);
   });
 });
 
@@ -69,7 +69,7 @@ describe("derived fields", () => {
   });
 
   it("derives the due date from the feedings, not from the file", async () => {
-    const { animals } = await importIntoEmptyPhone({
+    const { animals } = await importIntoEmptyStore({
       animals: [{ ...animal, nextFeedAt: "2027-05-01T16:00:00Z" }],
       events: [buildFeeding(animal)],
     });
@@ -78,7 +78,7 @@ describe("derived fields", () => {
   });
 
   it("keeps the due date of a never-fed animal", async () => {
-    const { animals } = await importIntoEmptyPhone({
+    const { animals } = await importIntoEmptyStore({
       animals: [{ ...animal, nextFeedAt: "2027-01-03T18:00:00+01:00" }],
     });
 
@@ -106,7 +106,7 @@ describe("derived fields", () => {
   ])("stores occurredAt %s as %s in Berlin", async (occurredAt, expected) => {
     const events = [buildWeight(animal, { occurredAt })];
 
-    const { careEvents } = await importIntoEmptyPhone({ animals: [animal], events });
+    const { careEvents } = await importIntoEmptyStore({ animals: [animal], events });
 
     expect(careEvents[0].occurredAt).toBe(expected);
   });
@@ -117,7 +117,7 @@ describe("derived fields", () => {
   ])("makes the incubation of %j consistent", async (fields) => {
     const events = [buildEggs(animal, fields)];
 
-    const { breedingEvents } = await importIntoEmptyPhone({ animals: [animal], events });
+    const { breedingEvents } = await importIntoEmptyStore({ animals: [animal], events });
 
     expect(breedingEvents).toMatchObject([{ incubationDays: 60, expectedHatchDate: "2027-03-11" }]);
   });
@@ -125,7 +125,7 @@ describe("derived fields", () => {
 
 describe("references", () => {
   it("drops an unknown terrariumId", async () => {
-    const { animals } = await importIntoEmptyPhone({
+    const { animals } = await importIntoEmptyStore({
       animals: [{ ...animal, terrariumId: UNKNOWN_ID }],
     });
 
@@ -147,7 +147,7 @@ describe("references", () => {
   it("drops an unknown partnerAnimalId and keeps the partner's name", async () => {
     const mating = buildMating(animal, { partnerAnimalId: UNKNOWN_ID, partnerName: "Atlas" });
 
-    const { breedingEvents } = await importIntoEmptyPhone({ animals: [animal], events: [mating] });
+    const { breedingEvents } = await importIntoEmptyStore({ animals: [animal], events: [mating] });
 
     expect(breedingEvents).toEqual([{ ...mating, partnerAnimalId: undefined }]);
   });
@@ -206,7 +206,7 @@ describe("stored records", () => {
   });
 
   it("applies the file's settings at first launch", async () => {
-    const { settings } = await importIntoEmptyPhone({ settings: { weightUnit: "kg" } });
+    const { settings } = await importIntoEmptyStore({ settings: { weightUnit: "kg" } });
 
     expect(settings).toMatchObject({
       weightUnit: "kg",

@@ -11,7 +11,7 @@ const BACKUP_TEXT = JSON.stringify(backup);
 const storedAnimal = buildAnimal({ name: "Noodle", photoUri: "photos/noodle.jpg" });
 const storedFeeding = buildFeeding(storedAnimal);
 
-function createPhoneInUse() {
+function createSeededServices() {
   const services = seedServices({ savedAnimals: [storedAnimal], savedEvents: [storedFeeding] });
   services.photoStorage.files.set("photos/noodle.jpg", "bm9vZGxl");
   return services;
@@ -46,7 +46,7 @@ async function readStateAfterLaunch(services: FakeServices) {
 
 it.each([
   ["at first launch", createFakeServices],
-  ["on a phone in use", createPhoneInUse],
+  ["on a phone in use", createSeededServices],
 ])("leaves the old or the new state after any write of an import %s", async (_, createPhone) => {
   const oldState = await readStateAfterLaunch(createPhone());
   const completed = limitWrites(createPhone(), Infinity);
@@ -68,7 +68,7 @@ it.each([
 });
 
 it("removes the written photos when the commit fails", async () => {
-  const services = createPhoneInUse();
+  const services = createSeededServices();
   services.storage.failAfterWrites(0);
 
   await expect(importText(services, BACKUP_TEXT)).rejects.toThrow("Simulated write failure");

@@ -18,7 +18,7 @@ const KEYS = [
   "journal",
 ];
 
-async function createPhoneWithSetAsideValue(key: string) {
+async function createServicesWithSetAsideValue(key: string) {
   const services = createFakeServices();
   await importText(services, BACKUP_TEXT);
   const originalRecords = readRecords(services);
@@ -29,7 +29,7 @@ async function createPhoneWithSetAsideValue(key: string) {
 
 describe.each(KEYS)("with %s set aside", (key) => {
   it("restores every record from a backup and keeps the value", async () => {
-    const { services, originalRecords } = await createPhoneWithSetAsideValue(key);
+    const { services, originalRecords } = await createServicesWithSetAsideValue(key);
 
     await importText(services, BACKUP_TEXT);
 
@@ -38,7 +38,7 @@ describe.each(KEYS)("with %s set aside", (key) => {
   });
 
   it("exports a backup that imports", async () => {
-    const { services } = await createPhoneWithSetAsideValue(key);
+    const { services } = await createServicesWithSetAsideValue(key);
 
     const counts = await importText(createFakeServices(), await exportText(services));
 
@@ -46,7 +46,7 @@ describe.each(KEYS)("with %s set aside", (key) => {
   });
 
   it("removes no photo at launch", async () => {
-    const { services } = await createPhoneWithSetAsideValue(key);
+    const { services } = await createServicesWithSetAsideValue(key);
 
     await removeOrphanedPhotos(createStore(services));
 
@@ -55,7 +55,7 @@ describe.each(KEYS)("with %s set aside", (key) => {
 });
 
 it("schedules a restored animal from stored feedings that are newer than the backup", async () => {
-  const { services, originalRecords } = await createPhoneWithSetAsideValue("animals");
+  const { services, originalRecords } = await createServicesWithSetAsideValue("animals");
   const animals = backup.animals.map(({ lastFedAt, nextFeedAt, ...animal }) => animal);
 
   await importText(services, JSON.stringify({ ...backup, animals, events: [] }));

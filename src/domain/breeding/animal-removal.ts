@@ -1,8 +1,14 @@
 import { indexById } from "../collection";
-import { filterEventsByType, involvesAnimal, type BreedingEvent, type EggsEvent } from "../event";
+import {
+  filterEventsByType,
+  involvesAnimal,
+  type BreedingEvent,
+  type EggsEvent,
+  type MatingEvent,
+} from "../event";
 import type { BreedingRecords } from "./breeding-history";
 import { isIncubating } from "./clutch";
-import { findMother, getPartner } from "./mating";
+import { findMother, getPartner, type AnimalsById } from "./mating";
 
 type BreedingRemoval = {
   /** The shared matings, moved to the surviving partner. None of them refers to `animalId`. */
@@ -11,6 +17,8 @@ type BreedingRemoval = {
   /** The members of `removedEvents` that are still incubating. */
   openClutches: EggsEvent[];
 };
+
+const CANCELLED_LAY = { expectedLayDate: undefined, layCancelled: true };
 
 /** Returns the changes to the breeding events that the deletion of `animalId` requires. */
 export function planBreedingRemoval(records: BreedingRecords, animalId: string): BreedingRemoval {
@@ -27,7 +35,7 @@ export function planBreedingRemoval(records: BreedingRecords, animalId: string):
         animalId: survivor.id,
         partnerAnimalId: undefined,
         partnerName: animalsById.get(animalId)?.name,
-        layCancelled: findMother(event, animalsById)?.id === animalId || event.layCancelled,
+        ...(findMother(event, animalsById)?.id === animalId && CANCELLED_LAY),
       });
     } else {
       removedEvents.push(event);
@@ -36,4 +44,24 @@ export function planBreedingRemoval(records: BreedingRecords, animalId: string):
 
   const openClutches = filterEventsByType(removedEvents, "eggs").filter(isIncubating);
   return { savedEvents, removedEvents, openClutches };
+}
+
+/**
+ * Reverses `planBreedingRemoval` for one mating. Returns `storedMating` with the participants of
+ * `originalMating`, or undefined unless the participant that it lost is in `restoredAnimalIds`.
+ */
+export function relinkMating(
+  storedMating: MatingEvent,
+  originalMating: MatingEvent,
+  restoredAnimalIds: ReadonlySet<string>,
+  animalsById: AnimalsById,
+): MatingEvent | undefined {
+  const restoredAnimal = getPartner(originalMating, storedMating.animalId, animalsById).animal;
+  if (storedMating.partnerAnimalId || !restoredAnimal || !restoredAnimalIds.has(restoredAnimal.id))
+    return undefined;
+
+  const { animalId, partnerAnimalId, partnerName } = originalMating;
+  const isMotherRestored = findMother(originalMating, animalsById) === restoredAnimal;
+  const { expectedLayDate, layCancelled } = isMotherRestored ? originalMating : storedMating;
+  return { ...storedMating, animalId, partnerAnimalId, partnerName, expectedLayDate, layCancelled };
 }

@@ -31,7 +31,11 @@ export function getPartner(
 ): Partner {
   const partnerId = mating.animalId === animalId ? mating.partnerAnimalId : mating.animalId;
   const animal = partnerId === animalId ? undefined : animalsById.get(partnerId ?? "");
-  return { animal, name: animal?.name ?? mating.partnerName };
+  // `partnerName` never names the animal that the mating was logged on.
+  return {
+    animal,
+    name: animal?.name ?? (mating.animalId === animalId ? mating.partnerName : undefined),
+  };
 }
 
 /**

@@ -86,6 +86,16 @@ describe("commitTransaction", () => {
     expect(services.storage.getString(`events/${animal.id}`)).toBe("[{");
   });
 
+  it("keeps the due date when a weight is logged after the events were set aside", () => {
+    const services = seedServices({ savedAnimals: [animal], savedEvents: [buildFeeding(animal)] });
+    services.storage.remove(`events/${animal.id}`);
+    const store = createStore(services);
+
+    store.commitTransaction({ savedEvents: [buildWeight(animal)] });
+
+    expect(store.getCollection().animals[0].nextFeedDate).toBe("2027-01-17");
+  });
+
   it("keeps the identity of the records that it does not change", () => {
     const store = createStore(seedServices({ savedAnimals: [animal, buildAnimal()] }));
     const before = store.getCollection();

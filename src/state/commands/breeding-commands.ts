@@ -1,4 +1,3 @@
-import type { Animal } from "@/domain/animal";
 import { getBreedingHistory, getOpenLayEvents } from "@/domain/breeding/breeding-history";
 import { calculateHatchDate } from "@/domain/breeding/clutch";
 import { getEventDate, type BreedingEvent, type EggsEvent, type MatingEvent } from "@/domain/event";
@@ -6,6 +5,7 @@ import { getEventDate, type BreedingEvent, type EggsEvent, type MatingEvent } fr
 import type { Store } from "../store";
 import { saveEvent } from "./event-commands";
 import { getAnimal } from "./get-animal";
+import { createBlankAnimal } from "./save-animal";
 
 function clearExpectedLayDate(event: BreedingEvent): BreedingEvent {
   return event.type === "mating"
@@ -53,20 +53,17 @@ export function recordHatch(
   hatchlingNames: readonly string[],
 ): void {
   const { species } = getAnimal(store, clutch.animalId);
-  const createdAt = new Date().toISOString();
-  const savedAnimals = hatchlingNames.map((name): Animal => ({
-    id: store.services.device.createId(),
+  const savedAnimals = hatchlingNames.map((name) => ({
+    ...createBlankAnimal(store),
     name,
     species,
-    sex: "unknown",
     birthDate: hatch.actualHatchDate,
-    status: "active",
-    feedTime: store.getCollection().settings.defaultFeedTime,
-    remindersOn: true,
-    createdAt,
-    updatedAt: createdAt,
   }));
-  store.commitTransaction({ savedEvents: [{ ...clutch, ...hatch }], savedAnimals });
+  const addedHatchlingCount = (clutch.addedHatchlingCount ?? 0) + savedAnimals.length || undefined;
+  store.commitTransaction({
+    savedEvents: [{ ...clutch, ...hatch, addedHatchlingCount }],
+    savedAnimals,
+  });
 }
 
 /** Reopens `clutch`. Hatchlings that were added as animals remain. */

@@ -1,6 +1,6 @@
 import type { Animal } from "@/domain/animal";
 import { indexById } from "@/domain/collection";
-import { toLocalDate, toTimestamp, type LocalDate } from "@/domain/dates";
+import { toLocalDate, toTimestamp, type LocalDate, type Timestamp } from "@/domain/dates";
 import type { CareEvent, FeedingEvent } from "@/domain/event";
 import { hasNewFeeding } from "@/domain/feeding-list";
 import { endsPause, getRetryDays } from "@/domain/feeding-schedule";
@@ -23,6 +23,21 @@ export function logFeedings(store: Store, events: readonly FeedingEvent[]): void
     .animals.filter(({ id, pausedUntil }) => pausedUntil && fedAnimalIds.has(id))
     .map((animal) => ({ ...animal, pausedUntil: undefined }));
   store.commitTransaction({ savedEvents: events, savedAnimals });
+}
+
+/** Returns an accepted feeding of which only the time is known. */
+export function createImpliedFeeding(
+  store: Store,
+  animalId: string,
+  occurredAt: Timestamp,
+): FeedingEvent {
+  return {
+    ...getEventIdentity(store, animalId),
+    type: "feeding",
+    occurredAt,
+    refused: false,
+    quantityUnit: "pieces",
+  };
 }
 
 function createQuickFeeding(store: Store, animal: Animal, outcome: FeedingOutcome): FeedingEvent {

@@ -1,12 +1,11 @@
 import type { Animal } from "@/domain/animal";
 import { findById } from "@/domain/collection";
 import { toInstant, toTimestamp, type LocalDate } from "@/domain/dates";
-import type { FeedingEvent } from "@/domain/event";
 import { applyAnimalEdit } from "@/domain/feeding-schedule";
 
 import { removePhoto } from "../photo-cleanup";
 import type { Store } from "../store";
-import { getEventIdentity } from "./event-commands";
+import { createImpliedFeeding } from "./feeding-commands";
 
 /** The fields that the keeper sets in the animal form. */
 type AnimalFields = Pick<
@@ -24,13 +23,18 @@ type AnimalFields = Pick<
   | "remindersOn"
 >;
 
-function createInitialFeeding(store: Store, animalId: string, date: LocalDate): FeedingEvent {
+/** Returns an unnamed animal with a new id and no feeding schedule. */
+export function createBlankAnimal(store: Store): Animal {
+  const createdAt = new Date().toISOString();
   return {
-    ...getEventIdentity(store, animalId),
-    type: "feeding",
-    occurredAt: toTimestamp(toInstant(date)),
-    refused: false,
-    quantityUnit: "pieces",
+    id: store.services.device.createId(),
+    name: "",
+    sex: "unknown",
+    status: "active",
+    feedTime: store.getCollection().settings.defaultFeedTime,
+    remindersOn: true,
+    createdAt,
+    updatedAt: createdAt,
   };
 }
 
@@ -47,7 +51,9 @@ export function saveAnimal(store: Store, fields: AnimalFields, lastFedDate?: Loc
 
   store.commitTransaction({
     savedAnimals: [animal],
-    savedEvents: lastFedDate ? [createInitialFeeding(store, animal.id, lastFedDate)] : [],
+    savedEvents: lastFedDate
+      ? [createImpliedFeeding(store, animal.id, toTimestamp(toInstant(lastFedDate)))]
+      : [],
   });
   if (storedAnimal?.photoUri !== animal.photoUri) void removePhoto(store, storedAnimal?.photoUri);
 }

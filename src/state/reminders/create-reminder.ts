@@ -5,6 +5,7 @@ import { compareNames } from "@/domain/text";
 import { t } from "@/i18n";
 import { describeMeal } from "@/i18n/describe-feeding";
 import type { Formatter } from "@/i18n/formatter";
+import { joinItems } from "@/i18n/join-text";
 
 const MAX_LISTED_NAME_COUNT = 3;
 const TEST_DELAY_MS = 5000;
@@ -20,10 +21,7 @@ function listNames(animals: readonly Animal[]): string {
         names: names.slice(0, MAX_LISTED_NAME_COUNT).join(", "),
         count: unlistedCount,
       })
-    : t("reminders.notification.allNames", {
-        names: names.slice(0, -1).join(", "),
-        lastName: names.at(-1) ?? "",
-      });
+    : joinItems(names);
 }
 
 function describeFeedings(animals: readonly Animal[], formatter: Formatter): ReminderContent {
@@ -49,7 +47,11 @@ function getNoticeKey({ kind, leadDays }: BreedingNotice) {
 }
 
 function describeNotice(notice: BreedingNotice): string {
-  return t(getNoticeKey(notice), { name: notice.animal.name, count: notice.leadDays });
+  const { name, sex } = notice.animal;
+  // A male holds the lay date when his partner is outside the collection.
+  const isPartnersLay = notice.kind === "lay" && sex === "male";
+  const subject = isPartnersLay ? t("reminders.notification.partnerOf", { name }) : name;
+  return t(getNoticeKey(notice), { name: subject, count: notice.leadDays });
 }
 
 function describeNotices(notices: readonly BreedingNotice[]): ReminderContent {

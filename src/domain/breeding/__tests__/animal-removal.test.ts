@@ -40,6 +40,10 @@ describe.each([
     expect(getOpenExpectedDates({ animals: [juno], breedingEvents })).toHaveLength(1);
   });
 
+  it("leaves no lay date on the survivor when the female is deleted", () => {
+    expect(removeAnimal(juno).savedEvents[0].expectedLayDate).toBeUndefined();
+  });
+
   it("cancels the expected lay when the female is deleted", () => {
     const breedingEvents = removeAnimal(juno).savedEvents;
 

@@ -1,17 +1,7 @@
-import { expect, test, type Page } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
-import { fillField, openPreview, openTab, pressButton } from "./support/preview";
+import { addAnimal, openPreview, openTab, pressButton } from "./support/preview";
 import { assertPendingReminders } from "./support/reminders";
-
-async function addAnimal(page: Page, name: string) {
-  await pressButton(page, "Add animal");
-  await fillField(page, "Name", name);
-  await fillField(page, "Feed every", "7");
-  await expect(page.getByText("Next feeding: Sun 10 Jan, 18:00")).toBeVisible();
-  await pressButton(page, "Save");
-  await expect(page.getByRole("heading", { name })).toBeVisible();
-  await pressButton(page, "Back");
-}
 
 test("a new keeper adds three animals and logs a feeding night in two taps", async ({ page }) => {
   await openPreview(page);

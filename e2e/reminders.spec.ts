@@ -1,20 +1,12 @@
-import { expect, test, type Page } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
-import { fillField, openPreview, openTab, pressButton } from "./support/preview";
+import { addAnimal, openPreview, openTab, pressButton } from "./support/preview";
 import { assertPendingReminders } from "./support/reminders";
 
 const TODAY_ID = "feeding-2027-01-10T18:00";
 
 // Wide enough for the preview panel, which stands in for the notification center.
 test.use({ viewport: { width: 1100, height: 900 } });
-
-async function addAnimal(page: Page, name: string) {
-  await pressButton(page, "Add animal");
-  await fillField(page, "Name", name);
-  await fillField(page, "Feed every", "7");
-  await pressButton(page, "Save");
-  await pressButton(page, "Back");
-}
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page);

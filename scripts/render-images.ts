@@ -1,4 +1,4 @@
-// Renders assets/images and assets/widget. Run with `npx tsx scripts/render-images.ts`.
+// Renders assets/images and assets/widget. Run with `npm run images`.
 import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
@@ -28,20 +28,20 @@ const WHITE = "--shell: white; --body: white; --sprout: white; color: white;";
 /** Android may mask an adaptive icon down to a circle of 66 of its 108 dp. */
 const ADAPTIVE_SCALE = 0.56;
 
-function specifyMark(name: string, size: number, scale: number, style = "") {
+function createMarkSpec(name: string, size: number, scale: number, style = "") {
   return { path: `assets/${name}.png`, size, svg: MARK_SVG, scale, style };
 }
 
 const IMAGES: ImageSpecification[] = [
-  specifyMark("images/icon", 1024, 0.84, BACKGROUND + COLORS_ON_DARK),
-  specifyMark("images/about-icon", 288, 0.84, BACKGROUND + COLORS_ON_DARK),
-  specifyMark("images/adaptive-foreground", 1024, ADAPTIVE_SCALE, COLORS_ON_DARK),
-  specifyMark("images/adaptive-monochrome", 1024, ADAPTIVE_SCALE, WHITE),
+  createMarkSpec("images/icon", 1024, 0.84, BACKGROUND + COLORS_ON_DARK),
+  createMarkSpec("images/about-icon", 288, 0.84, BACKGROUND + COLORS_ON_DARK),
+  createMarkSpec("images/adaptive-foreground", 1024, ADAPTIVE_SCALE, COLORS_ON_DARK),
+  createMarkSpec("images/adaptive-monochrome", 1024, ADAPTIVE_SCALE, WHITE),
   { path: "assets/images/adaptive-background.png", size: 432, style: BACKGROUND },
-  specifyMark("images/splash-light", 1024, 1),
-  specifyMark("images/splash-dark", 1024, 1, COLORS_ON_DARK),
-  specifyMark("images/notification-icon", 96, 1, WHITE),
-  specifyMark("widget/widget_mark", 144, 1, WHITE),
+  createMarkSpec("images/splash-light", 1024, 1),
+  createMarkSpec("images/splash-dark", 1024, 1, COLORS_ON_DARK),
+  createMarkSpec("images/notification-icon", 96, 1, WHITE),
+  createMarkSpec("widget/widget_mark", 144, 1, WHITE),
   ...SILHOUETTE_GROUPS.map((group) => ({
     path: `assets/widget/widget_${group}.png`,
     size: 144,

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 /** Sunday 10 January 2027, 17:40 in Berlin. */
 const START_TIME = "2027-01-10T17:40:00+01:00";
@@ -24,4 +24,15 @@ export async function fillField(page: Page, label: string, text: string) {
 
 export function getPendingReminders(page: Page) {
   return page.evaluate(() => window.preview.getPendingReminders());
+}
+
+/** From the Animals tab, adds an animal that is fed every 7 days, and returns to the tab. */
+export async function addAnimal(page: Page, name: string) {
+  await pressButton(page, "Add animal");
+  await fillField(page, "Name", name);
+  await fillField(page, "Feed every", "7");
+  await expect(page.getByText("Next feeding: Sun 10 Jan, 18:00")).toBeVisible();
+  await pressButton(page, "Save");
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+  await pressButton(page, "Back");
 }

@@ -10,15 +10,15 @@ const { atlas, basil, juno, moss, pip } = SAMPLE_ANIMALS;
 const JUNO = `/animal/${juno.id}`;
 const RACK = `/terrarium/${SAMPLE_TERRARIUMS.rack.id}`;
 
-const press =
+const clickButton =
   (name: string | RegExp): Step =>
   (page) =>
     page.getByRole("button", { name, exact: true }).first().click();
-const select =
+const selectOption =
   (name: string): Step =>
   (page) =>
     page.getByRole("radio", { name, exact: true }).click();
-const fill =
+const enterText =
   (label: string, text: string): Step =>
   (page) =>
     fillField(page, label, text);
@@ -30,17 +30,17 @@ const waitForText =
   (text: string): Step =>
   (page) =>
     page.getByText(text).first().waitFor();
-const scan =
+const scanCode =
   (text: string): Step =>
   (page) =>
     page.evaluate((code) => window.preview.scanCode(code), text);
 
-function deny(name: "notifications" | "camera"): Step {
+function denyPermission(name: "notifications" | "camera"): Step {
   return (page) =>
     page.evaluate((permission) => window.preview.setPermissionStatus(permission, "denied"), name);
 }
 
-function scroll(distance: number): Step {
+function scrollPage(distance: number): Step {
   return async (page) => {
     await page.mouse.move(160, 420);
     await page.mouse.wheel(0, distance);
@@ -80,14 +80,15 @@ function createScene(url: string, ...steps: Step[]): Step {
 
 const createSampleScene = (path: string, ...steps: Step[]) =>
   createScene(`${path}?sample`, ...steps);
-const createEmptyScene = (...steps: Step[]) => createScene("/", press("Start empty"), ...steps);
+const createEmptyScene = (...steps: Step[]) =>
+  createScene("/", clickButton("Start empty"), ...steps);
 
 function createLongNameScene(...steps: Step[]): Step {
   return createSampleScene(
     `/animal/${SAMPLE_ANIMALS.mango.id}`,
-    press("Edit"),
-    fill("Name", LONG_NAME),
-    press("Save"),
+    clickButton("Edit"),
+    enterText("Name", LONG_NAME),
+    clickButton("Save"),
     ...steps,
   );
 }
@@ -105,69 +106,73 @@ export const SCENES: Record<string, Step> = {
     importFile("package.json"),
     waitForText("File not recognised"),
   ),
-  recovery: createSampleScene("/", truncateAnimals, waitForText("Some data could not be read")),
+  recovery: createEmptyScene(truncateAnimals, waitForText("Some data could not be read")),
   "not-found": createSampleScene(`/animal/${createSampleId(999)}`),
 
   animals: createSampleScene("/"),
-  "animals-list": createSampleScene("/", press("Show as a list")),
+  "animals-list": createSampleScene("/", clickButton("Show as a list")),
   "animals-empty": createEmptyScene(),
-  "animals-no-match": createSampleScene("/", fill("Search", "axolotl")),
-  "animals-reminders-off": createSampleScene("/", deny("notifications")),
-  "animals-long-name": createLongNameScene(press("Back")),
+  "animals-no-match": createSampleScene("/", enterText("Search", "axolotl")),
+  "animals-reminders-off": createSampleScene("/", denyPermission("notifications")),
+  "animals-long-name": createLongNameScene(clickButton("Back")),
 
   animal: createSampleScene(JUNO),
-  "animal-timeline": createSampleScene(JUNO, scroll(480)),
-  "animal-weight": createSampleScene(JUNO, select("Weight"), scroll(400)),
+  "animal-timeline": createSampleScene(JUNO, scrollPage(480)),
+  "animal-weight": createSampleScene(JUNO, selectOption("Weight"), scrollPage(400)),
   "animal-refusing": createSampleScene(`/animal/${atlas.id}`),
   "animal-paused": createSampleScene(`/animal/${moss.id}`),
   "animal-ill": createSampleScene(`/animal/${basil.id}`),
   "animal-long-name": createLongNameScene(),
   "animal-new": createEmptyScene(
-    press("Add animal"),
-    fill("Name", "Juno"),
-    press("Save"),
+    clickButton("Add animal"),
+    enterText("Name", "Juno"),
+    clickButton("Save"),
     waitForText("Nothing logged yet"),
   ),
-  "animal-menu": createSampleScene(JUNO, press("More")),
-  "animal-delete": createSampleScene(JUNO, press("More"), press("Delete animal")),
+  "animal-menu": createSampleScene(JUNO, clickButton("More")),
+  "animal-delete": createSampleScene(JUNO, clickButton("More"), clickButton("Delete animal")),
   "animal-form": createSampleScene("/animal/new"),
-  "animal-form-schedule": createSampleScene(`${JUNO}/edit`, scroll(2000)),
-  "animal-form-invalid": createSampleScene("/animal/new", press("Save")),
-  "photo-sheet": createSampleScene("/animal/new", press("Add photo")),
+  "animal-form-schedule": createSampleScene(`${JUNO}/edit`, scrollPage(2000)),
+  "animal-form-invalid": createSampleScene("/animal/new", clickButton("Save")),
+  "photo-sheet": createSampleScene("/animal/new", clickButton("Add photo")),
   "photo-denied": createSampleScene(
     "/animal/new",
-    deny("camera"),
-    press("Add photo"),
-    press("Camera"),
+    denyPermission("camera"),
+    clickButton("Add photo"),
+    clickButton("Camera"),
   ),
 
-  "log-event": createSampleScene(JUNO, press("Log event")),
+  "log-event": createSampleScene(JUNO, clickButton("Log event")),
   "feeding-form": createSampleScene(`${JUNO}/log/feeding`),
-  "feeding-form-refused": createSampleScene(`${JUNO}/log/feeding`, select("Refused")),
+  "feeding-form-refused": createSampleScene(`${JUNO}/log/feeding`, selectOption("Refused")),
   "pause-form": createSampleScene(`${JUNO}/pause`),
-  "weight-form": createSampleScene(`${JUNO}/log/weight`, fill("Weight", "1905")),
+  "weight-form": createSampleScene(`${JUNO}/log/weight`, enterText("Weight", "1905")),
   "weight-form-invalid": createSampleScene(
     `${JUNO}/log/weight`,
-    fill("Weight", "1,250"),
-    press("Save"),
+    enterText("Weight", "1,250"),
+    clickButton("Save"),
   ),
   "mating-form": createSampleScene(`${JUNO}/log/mating`),
-  "mating-partner": createSampleScene(`${JUNO}/log/mating`, press(/^Partner,/)),
-  "eggs-form": createSampleScene(`${JUNO}/log/eggs`, fill("Fertile", "6"), fill("Days", "60")),
-  "eggs-form-invalid": createSampleScene(`${JUNO}/log/eggs`, press("Save")),
-  "hatch-form": createSampleScene("/breeding", press(/^Record hatch/)),
-  "molt-form": createSampleScene(`${JUNO}/log/molt`, select("Stuck")),
+  "mating-partner": createSampleScene(`${JUNO}/log/mating`, clickButton(/^Partner,/)),
+  "eggs-form": createSampleScene(
+    `${JUNO}/log/eggs`,
+    enterText("Fertile", "6"),
+    enterText("Days", "60"),
+  ),
+  "eggs-form-invalid": createSampleScene(`${JUNO}/log/eggs`, clickButton("Save")),
+  "hatch-form": createSampleScene("/breeding", clickButton(/^Record hatch/)),
+  "molt-form": createSampleScene(`${JUNO}/log/molt`, selectOption("Stuck")),
   "illness-form": createSampleScene(`/animal/${pip.id}/log/illness`),
 
-  feeding: createSampleScene("/feeding", press("Ate, Pip")),
-  "feeding-done": createSampleScene("/feeding", press("Mark the rest as eaten")),
+  feeding: createSampleScene("/feeding", clickButton("Ate, Pip")),
+  "feeding-done": createSampleScene("/feeding", clickButton("Mark the rest as eaten")),
   "feeding-empty": createEmptyScene(switchTab("Feeding")),
-  "feeding-long-name": createLongNameScene(press("Back"), switchTab("Feeding")),
+  "feeding-long-name": createLongNameScene(clickButton("Back"), switchTab("Feeding")),
 
   breeding: createSampleScene("/breeding"),
-  "breeding-past": createSampleScene("/breeding", scroll(2000)),
+  "breeding-past": createSampleScene("/breeding", scrollPage(2000)),
   "breeding-empty": createEmptyScene(switchTab("Breeding")),
-  "breeding-long-name": createLongNameScene(press("Back"), switchTab("Breeding")),
+  "breeding-long-name": createLongNameScene(clickButton("Back"), switchTab("Breeding")),
 
   terrariums: createSampleScene("/terrariums"),
   "terrariums-empty": createEmptyScene(switchTab("Terrariums")),
@@ -176,14 +181,14 @@ export const SCENES: Record<string, Step> = {
 
   "qr-code": createSampleScene(`${JUNO}/qr`),
   scan: createSampleScene("/scan"),
-  "scan-foreign": createSampleScene("/scan", waitForText("Point the camera"), scan("hello")),
-  "scan-denied": createSampleScene("/", deny("camera"), press("Scan a code")),
+  "scan-foreign": createSampleScene("/scan", waitForText("Point the camera"), scanCode("hello")),
+  "scan-denied": createSampleScene("/", denyPermission("camera"), clickButton("Scan a code")),
   export: createSampleScene(`${JUNO}/export`),
-  "export-nothing": createSampleScene(`${JUNO}/export`, fill("From", "2027-01-10")),
+  "export-nothing": createSampleScene(`${JUNO}/export`, enterText("From", "2027-01-10")),
 
   settings: createSampleScene("/settings"),
-  "settings-backup": createSampleScene("/settings", scroll(2000)),
-  "settings-denied": createSampleScene("/settings", deny("notifications")),
+  "settings-backup": createSampleScene("/settings", scrollPage(2000)),
+  "settings-denied": createSampleScene("/settings", denyPermission("notifications")),
   about: createSampleScene("/about"),
 };
 

@@ -24,7 +24,7 @@ async function configure(): Promise<void> {
     FEEDING_CATEGORY_ID,
     FEEDING_ACTIONS.map((identifier) => ({
       identifier,
-      buttonTitle: t(`reminders.actions.${identifier}`),
+      buttonTitle: t(`feeding.${identifier}`),
       // iOS can lose the response of a button that leaves the app closed.
       options: { opensAppToForeground: true },
     })),

@@ -3,7 +3,6 @@ import type { AndroidSymbol, SFSymbol } from "expo-symbols";
 /** The SF Symbol and the Material Symbol of each icon. */
 export const ICONS = {
   add: ["plus", "add"],
-  alarm: ["alarm", "alarm"],
   alert: ["exclamationmark.circle", "error"],
   animal: ["pawprint.fill", "pets"],
   archive: ["archivebox", "inventory_2"],
@@ -39,7 +38,6 @@ export const ICONS = {
   print: ["printer", "print"],
   qrCode: ["qrcode", "qr_code_2"],
   refused: ["nosign", "no_meals"],
-  resume: ["play.circle", "play_circle"],
   scan: ["qrcode.viewfinder", "qr_code_scanner"],
   search: ["magnifyingglass", "search"],
   settings: ["gearshape", "settings"],

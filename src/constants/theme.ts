@@ -26,7 +26,7 @@ export const EVENT_COLORS: Record<EventType, string> = {
 /** The glyph color on every entry of `EVENT_COLORS`, in both color schemes. */
 export const EVENT_GLYPH_COLOR = palette.light.primary;
 
-export const SCRIM_COLOR = "rgba(18, 20, 14, 0.55)";
+export const SCRIM_COLOR = "rgba(0, 0, 0, 0.55)";
 export const FLOATING_SHADOW = "0 4px 12px rgba(18, 20, 14, 0.3)";
 
 export type ArtworkColors = { from: string; to: string; silhouette: string };

@@ -18,21 +18,31 @@ export function listAnimals(
   }));
 }
 
+function getSearchText({ animal, terrariumName = "" }: AnimalEntry): string {
+  return normalizeText(`${animal.name} ${animal.species ?? ""} ${terrariumName}`);
+}
+
 /**
- * Returns the entries with `status` that contain every word of `query`. A search among the active
- * animals also finds the sold and deceased ones.
+ * Returns the entries with `status` that contain `query`, or else those in which each word of it
+ * starts a word. A search among the active animals also finds the sold and deceased ones.
  */
 export function filterAnimals(
   entries: readonly AnimalEntry[],
   status: AnimalStatus,
   query: string,
 ): AnimalEntry[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return entries.filter(({ animal }) => animal.status === status);
+  const phrase = normalizeText(query);
+  if (phrase === "") return entries.filter(({ animal }) => animal.status === status);
 
-  return entries.filter(({ animal, terrariumName = "" }) => {
-    if (status !== "active" && animal.status !== status) return false;
-    const text = normalizeText(`${animal.name} ${animal.species ?? ""} ${terrariumName}`);
-    return words.every((word) => text.includes(word));
+  const candidates = entries.filter(
+    ({ animal }) => status === "active" || animal.status === status,
+  );
+  const phraseMatches = candidates.filter((entry) => getSearchText(entry).includes(phrase));
+  if (phraseMatches.length > 0) return phraseMatches;
+
+  const words = phrase.split(/\s+/);
+  return candidates.filter((entry) => {
+    const text = ` ${getSearchText(entry)}`;
+    return words.every((word) => text.includes(` ${word}`));
   });
 }

@@ -46,6 +46,16 @@ export function getTimestampTime(timestamp: Timestamp): ClockTime {
   return timestamp.slice(11, 16);
 }
 
+/**
+ * Returns `timestamp` moved to `date` and `time`. A timestamp that was logged in another zone keeps
+ * its offset, so that a change of 5 minutes moves its instant by 5 minutes.
+ */
+export function moveTimestamp(timestamp: Timestamp, date: LocalDate, time: ClockTime): Timestamp {
+  const offset = timestamp.endsWith("Z") ? "+00:00" : timestamp.slice(-6);
+  const isInCurrentZone = toTimestamp(new Date(timestamp)).endsWith(offset);
+  return isInCurrentZone ? toTimestamp(toInstant(date, time)) : `${date}T${time}:00${offset}`;
+}
+
 // `Date.parse` reads a date without a time as UTC, in which every day has the same length.
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {

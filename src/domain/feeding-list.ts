@@ -4,6 +4,9 @@ import { compareByNextFeeding, getFeedingStatus, isDue } from "./feeding-status"
 
 export const FEEDING_SECTIONS = ["overdue", "today", "upcoming"] as const;
 
+/** A feeding night can pass midnight, but a tab that stays open must not offer Undo days later. */
+const MAX_SNAPSHOT_AGE_MS = 8 * 60 * 60_000;
+
 export type FeedingSection = (typeof FEEDING_SECTIONS)[number];
 
 /** A due animal as it was when the keeper acted on its row at `takenAt`. */
@@ -50,7 +53,7 @@ function createEntry(
   if (isDue(animal, now)) return { section: getDueSection(animal, now), animal };
   const canUndo =
     snapshot &&
-    toLocalDate(snapshot.takenAt) === toLocalDate(now) &&
+    now.getTime() - snapshot.takenAt.getTime() < MAX_SNAPSHOT_AGE_MS &&
     hasNewFeeding(snapshot.animal, animal);
   if (!canUndo) return { section: "upcoming", animal };
   return {
@@ -60,7 +63,7 @@ function createEntry(
   };
 }
 
-/** Groups the scheduled animals. An animal logged since a snapshot of today keeps its position. */
+/** Groups the scheduled animals. An animal logged since a recent snapshot keeps its position. */
 export function buildFeedingList(
   animals: readonly Animal[],
   snapshotsByAnimalId: ReadonlyMap<string, DueSnapshot>,

@@ -34,3 +34,8 @@ export function findPreviousWeight(
     return offset < 0 || (offset === 0 && (editedIndex === -1 || index < editedIndex));
   });
 }
+
+/** Returns whether two weights differ by a factor of 100 or more, as a wrong unit makes them. */
+export function isImplausibleChange(previousGrams: number, grams: number): boolean {
+  return Math.max(grams / previousGrams, previousGrams / grams) >= 100;
+}

@@ -4,7 +4,7 @@ const COOLDOWN_MS = 400;
 
 /**
  * For buttons that replace each other in one position, such as Ate and Undo. Disable them while
- * `isCoolingDown`, or the second tap of a double tap reverses the first.
+ * `isCoolingDown`, or the second tap of a double tap presses the new button.
  */
 export function usePressCooldown() {
   const [isCoolingDown, setIsCoolingDown] = useState(false);

@@ -1,10 +1,11 @@
 import { useSyncExternalStore } from "react";
-import { useColorScheme } from "react-native";
+import { useColorScheme, useWindowDimensions } from "react-native";
 
 import { palette, type ThemeColors } from "@/constants/theme";
 import { useServices } from "@/services/services-context";
 
 const LARGE_FONT_SCALE = 1.35;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function useIsDarkMode(): boolean {
   return useColorScheme() === "dark";
@@ -23,4 +24,9 @@ export function useFontScale(): number {
 /** True when rows must stack and grids must have one column. */
 export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_FONT_SCALE;
+}
+
+/** True on the smallest phones, where a row has no room for a decorative image or icon. */
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 }

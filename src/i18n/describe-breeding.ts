@@ -5,13 +5,7 @@ import type { EggsEvent } from "@/domain/event";
 
 import type { Formatter } from "./formatter";
 import { t } from "./index";
-
-/** "Atlas", "Atlas and Zeus" or "Atlas, Odin and Zeus". */
-function joinItems(items: readonly string[]): string {
-  const lastItem = items.at(-1) ?? "";
-  if (items.length < 2) return lastItem;
-  return t("breeding.summary.lastListItem", { items: items.slice(0, -1).join(", "), lastItem });
-}
+import { joinItems } from "./join-text";
 
 /** "2 Feb and 9 Feb" */
 export function describeDates(

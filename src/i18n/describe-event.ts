@@ -1,5 +1,5 @@
 import type { Animal } from "@/domain/animal";
-import { findMother, getPartner } from "@/domain/breeding/mating";
+import { getPartner } from "@/domain/breeding/mating";
 import type { LocalDate } from "@/domain/dates";
 import type { AnimalEvent, EggsEvent, MatingEvent } from "@/domain/event";
 import type { WeightUnit } from "@/domain/settings";
@@ -7,6 +7,8 @@ import type { WeightUnit } from "@/domain/settings";
 import { describeMeal } from "./describe-feeding";
 import type { Formatter } from "./formatter";
 import { t } from "./index";
+import { describeEggCounts } from "./describe-breeding";
+import { joinDetails } from "./join-text";
 
 export type EventContext = {
   /** The animal whose timeline shows the event. A mating names the other participant. */
@@ -20,21 +22,16 @@ export type EventContext = {
 /** Neither text contains the event's note. `detail` is "" when there is none. */
 export type EventDescription = { title: string; detail: string };
 
-export function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(" · ");
-}
-
 function describeMating(event: MatingEvent, context: EventContext): EventDescription {
   const { name } = getPartner(event, context.animalId, context.animalsById);
   const expectedLay =
     event.expectedLayDate &&
-    t("timeline.event.layExpected", { date: context.formatDate(event.expectedLayDate) });
-  // Deleting the mother also sets `layCancelled`, which then says nothing about her eggs.
-  const hasMother = findMother(event, context.animalsById)?.sex !== "male";
-  const cancelledLay = hasMother ? t("timeline.event.layCancelled") : "";
+    (event.layCancelled
+      ? t("timeline.event.layCancelled")
+      : t("timeline.event.layExpected", { date: context.formatDate(event.expectedLayDate) }));
   return {
     title: name ? t("timeline.event.pairedWith", { name }) : t("timeline.event.paired"),
-    detail: event.layCancelled ? cancelledLay : (expectedLay ?? ""),
+    detail: expectedLay ?? "",
   };
 }
 
@@ -57,8 +54,8 @@ export function describeEvent(event: AnimalEvent, context: EventContext): EventD
   switch (event.type) {
     case "feeding":
       return event.refused
-        ? { title: t("timeline.event.refused"), detail: event.foodType ?? "" }
-        : { title: t("timeline.event.ate"), detail: describeMeal(event, formatter) ?? "" };
+        ? { title: t("feeding.refused"), detail: event.foodType ?? "" }
+        : { title: t("feeding.ate"), detail: describeMeal(event, formatter) ?? "" };
     case "weight":
       return { title: formatter.formatWeight(event.grams, context.weightUnit), detail: "" };
     case "mating":
@@ -67,10 +64,7 @@ export function describeEvent(event: AnimalEvent, context: EventContext): EventD
       const { fertileCount, infertileCount } = event;
       return {
         title: t("timeline.event.laid", { count: fertileCount + infertileCount }),
-        detail: joinDetails(
-          t("timeline.event.eggCounts", { fertileCount, infertileCount }),
-          describeHatch(event, context),
-        ),
+        detail: joinDetails(describeEggCounts(event), describeHatch(event, context)),
       };
     }
     case "molt":

@@ -45,7 +45,7 @@ export function describeRefusals(
 ): string | undefined {
   if (!animal.refusalRun) return undefined;
   const { count } = animal.refusalRun;
-  if (!animal.lastFedAt) return t("format.refusingNeverFed", { count });
+  if (!animal.lastFedAt) return t("animals.refusedCount", { count });
   return t("format.refusing", {
     count,
     when: formatter.formatRelativeDate(getTimestampDate(animal.lastFedAt), today),

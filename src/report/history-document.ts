@@ -1,5 +1,5 @@
 import { t } from "@/i18n";
-import { joinDetails } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 import type { PrintDocument } from "@/services/printer";
 
 import { renderWeightSection } from "./history-chart";

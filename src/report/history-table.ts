@@ -3,7 +3,8 @@ import { getTimestampTime } from "@/domain/dates";
 import { EVENT_TYPES, getEventDate, type AnimalEvent, type EventType } from "@/domain/event";
 import { t } from "@/i18n";
 import { describeEntryCount } from "@/i18n/describe-entry-count";
-import { describeEvent, joinDetails, type EventContext } from "@/i18n/describe-event";
+import { describeEvent, type EventContext } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 
 import type { HistoryInput } from "./history-input";
 import { countEventsByType } from "./history-selection";

@@ -32,7 +32,7 @@ export function AnimalHeader({ animal }: { animal: Animal }) {
             label={t("timeline.logFeeding")}
             icon="feeding"
             className="grow"
-            onPress={() => router.push(`/animal/${animal.id}/log/feeding`)}
+            onPress={() => router.navigate(`/animal/${animal.id}/log/feeding`)}
           />
           <LogEventButton animal={animal} />
         </Columns>

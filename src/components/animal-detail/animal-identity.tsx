@@ -8,9 +8,11 @@ import type { Animal } from "@/domain/animal";
 import { useTerrarium } from "@/hooks/use-collection";
 import { useToday } from "@/hooks/use-now";
 import { t } from "@/i18n";
-import { joinDetails } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 
 import { SexSymbol } from "./sex-symbol";
+
+const MAX_HEADLINE_LENGTH = 24;
 
 export function AnimalIdentity({ animal }: { animal: Animal }) {
   const today = useToday();
@@ -28,7 +30,11 @@ export function AnimalIdentity({ animal }: { animal: Animal }) {
     <View>
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink flex-row items-center gap-2">
-          <Text role="heading" variant="headline" className="shrink">
+          <Text
+            role="heading"
+            variant={animal.name.length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
+            className="shrink"
+          >
             {animal.name}
           </Text>
           {animal.sex !== "unknown" && (
@@ -41,7 +47,7 @@ export function AnimalIdentity({ animal }: { animal: Animal }) {
           <Pressable
             role="link"
             aria-label={t("animals.detail.openTerrarium", { name: terrarium.name })}
-            onPress={() => router.push(`/terrarium/${terrarium.id}`)}
+            onPress={() => router.navigate(`/terrarium/${terrarium.id}`)}
             className="min-h-11 shrink flex-row items-center active:opacity-70"
           >
             <Badge label={terrarium.name} tone="accent" icon="terrarium" />

@@ -20,23 +20,23 @@ export function AnimalToolbar({ animal, isCollapsed }: { animal: Animal; isColla
     {
       icon: "qrCode",
       label: t("animals.detail.qrCode"),
-      onPress: () => router.push(`/animal/${animal.id}/qr`),
+      onPress: () => router.navigate(`/animal/${animal.id}/qr`),
     },
     {
       icon: "pdf",
       label: t("animals.detail.exportPdf"),
-      onPress: () => router.push(`/animal/${animal.id}/export`),
+      onPress: () => router.navigate(`/animal/${animal.id}/export`),
     },
     {
       icon: "edit",
       label: t("common.edit"),
-      onPress: () => router.push(`/animal/${animal.id}/edit`),
+      onPress: () => router.navigate(`/animal/${animal.id}/edit`),
     },
   ];
   const pauseAction: SheetAction = {
     icon: "pause",
     label: t(kind === "paused" ? "animals.detail.changePause" : "animals.detail.pause"),
-    onPress: () => router.push(`/animal/${animal.id}/pause`),
+    onPress: () => router.navigate(`/animal/${animal.id}/pause`),
   };
   const menuActions: SheetAction[] = [
     ...(isCollapsed ? primaryActions : []),

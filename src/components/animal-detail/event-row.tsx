@@ -4,7 +4,8 @@ import { EventBadge } from "@/components/ui/event-badge";
 import { ListRow } from "@/components/ui/list-row";
 import { getTimestampTime } from "@/domain/dates";
 import { getEventDate, type AnimalEvent } from "@/domain/event";
-import { describeEvent, joinDetails, type EventContext } from "@/i18n/describe-event";
+import { describeEvent, type EventContext } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 import { describeWeightChange } from "@/i18n/describe-weight";
 
 type EventRowProps = {
@@ -31,7 +32,7 @@ export function EventRow({ event, previousGrams, context }: EventRowProps) {
           icon={event.type === "feeding" && event.refused ? "refused" : event.type}
         />
       }
-      onPress={() => router.push(`/animal/${context.animalId}/event/${event.id}`)}
+      onPress={() => router.navigate(`/animal/${context.animalId}/event/${event.id}`)}
     />
   );
 }

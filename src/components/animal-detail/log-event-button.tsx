@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Columns } from "@/components/ui/columns";
+import { EventTypeGrid } from "@/components/ui/event-type-grid";
 import { EventBadge } from "@/components/ui/event-badge";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -10,12 +10,6 @@ import type { Animal } from "@/domain/animal";
 import type { EventType } from "@/domain/event";
 import { useSheet } from "@/hooks/use-sheet";
 import { t } from "@/i18n";
-
-const TILE_ROWS: EventType[][] = [
-  ["feeding", "weight"],
-  ["mating", "eggs"],
-  ["molt", "illness"],
-];
 
 function EventTypeTile({ type, onPress }: { type: EventType; onPress(): void }) {
   const label = t(`common.eventType.${type}`);
@@ -54,19 +48,17 @@ export function LogEventButton({ animal }: { animal: Animal }) {
         title={t("timeline.logEvent")}
         subtitle={t("timeline.logEventQuestion", { name: animal.name })}
       >
-        {TILE_ROWS.map((types) => (
-          <Columns key={types.join()}>
-            {types.map((type) => (
-              <EventTypeTile
-                key={type}
-                type={type}
-                onPress={() =>
-                  sheet.closeAndRun(() => router.push(`/animal/${animal.id}/log/${type}`))
-                }
-              />
-            ))}
-          </Columns>
-        ))}
+        <EventTypeGrid
+          renderTile={(type) => (
+            <EventTypeTile
+              key={type}
+              type={type}
+              onPress={() =>
+                sheet.closeAndRun(() => router.navigate(`/animal/${animal.id}/log/${type}`))
+              }
+            />
+          )}
+        />
       </Sheet>
     </>
   );

@@ -5,7 +5,7 @@ import { getFeedingStatus } from "@/domain/feeding-status";
 import { useNow } from "@/hooks/use-now";
 import { useFormatter } from "@/hooks/use-runtime";
 import { t } from "@/i18n";
-import { joinDetails } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 import { describeFeedingStatus } from "@/i18n/describe-feeding";
 
 const STATUS_TONES = {

@@ -4,13 +4,13 @@ import { SegmentedField } from "@/components/form/choice-fields";
 import { FieldHint } from "@/components/form/field-row";
 import { FormScreen } from "@/components/form/form-screen";
 import { PhotoField } from "@/components/photos/photo-field";
-import { RowPanel } from "@/components/ui/panel";
+import { RowPanel, Section } from "@/components/ui/panel";
 import { animalStatusSchema } from "@/domain/animal";
 import { getSpeciesGroup } from "@/domain/species";
 import { useAnimalForm, type AnimalFormProps } from "@/hooks/animal-form/use-animal-form";
 import { t } from "@/i18n";
 
-import { IdentityFields } from "./identity-fields";
+import { DetailFields, IdentityFields } from "./identity-fields";
 import { ScheduleFields } from "./schedule-fields";
 
 const STATUS_OPTIONS = animalStatusSchema.options.map((value) => ({
@@ -39,16 +39,19 @@ export function AnimalForm({ animal, terrariumId }: AnimalFormProps) {
       />
       <IdentityFields form={form} />
       <ScheduleFields form={form} />
-      <RowPanel>
-        <SegmentedField
-          control={control}
-          name="status"
-          label={t("feeding.animalForm.status")}
-          options={STATUS_OPTIONS}
-        >
-          {status !== "active" && <FieldHint text={t("feeding.animalForm.inactiveHint")} />}
-        </SegmentedField>
-      </RowPanel>
+      <Section title={t("feeding.animalForm.details")}>
+        <DetailFields form={form} />
+        <RowPanel>
+          <SegmentedField
+            control={control}
+            name="status"
+            label={t("feeding.animalForm.status")}
+            options={STATUS_OPTIONS}
+          >
+            {status !== "active" && <FieldHint text={t("feeding.animalForm.inactiveHint")} />}
+          </SegmentedField>
+        </RowPanel>
+      </Section>
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { ChoiceChips } from "@/components/feeding/choice-chips";
+import { ChoiceChips } from "@/components/ui/choice-chips";
 import { SegmentedField, SelectField } from "@/components/form/choice-fields";
 import { DateField } from "@/components/form/date-fields";
 import { TextField } from "@/components/form/text-field";
@@ -18,11 +18,7 @@ const SEX_OPTIONS = sexSchema.options.map((value) => ({ value, label: t(`common.
 
 export function IdentityFields({ form }: { form: AnimalFormController }) {
   const { control, setValue } = form;
-  const today = useToday();
   const speciesSuggestions = useSpeciesSuggestions(form);
-  const terrariumOptions = [...useTerrariums()]
-    .sort(compareNames)
-    .map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <RowPanel>
@@ -49,6 +45,18 @@ export function IdentityFields({ form }: { form: AnimalFormController }) {
           }
         />
       </TextField>
+    </RowPanel>
+  );
+}
+
+export function DetailFields({ form: { control } }: { form: AnimalFormController }) {
+  const today = useToday();
+  const terrariumOptions = [...useTerrariums()]
+    .sort(compareNames)
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <RowPanel>
       <SegmentedField
         control={control}
         name="sex"

@@ -1,4 +1,4 @@
-import { ChoiceChips } from "@/components/feeding/choice-chips";
+import { ChoiceChips } from "@/components/ui/choice-chips";
 import { NextFeedingRow } from "@/components/feeding/next-feeding-row";
 import { SwitchField } from "@/components/form/choice-fields";
 import { DateField, TimeField } from "@/components/form/date-fields";

@@ -5,17 +5,19 @@ import { Badge } from "@/components/ui/badge";
 import { RecordImage } from "@/components/ui/record-image";
 import { Text } from "@/components/ui/text";
 import { getSpeciesGroup } from "@/domain/species";
+import { useIsNarrowWindow } from "@/hooks/use-theme";
 
 import { useAnimalSummary, type AnimalSummaryProps } from "./use-animal-summary";
 
 export function AnimalCard(props: AnimalSummaryProps) {
   const { animal, terrariumName } = props;
   const { badge, refusalText, accessibilityLabel } = useAnimalSummary(props);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => router.push(`/animal/${animal.id}`)}
+      onPress={() => router.navigate(`/animal/${animal.id}`)}
       className="m-1.5 grow overflow-hidden rounded-panel border border-border bg-panel active:opacity-80"
     >
       <View className="h-32 bg-input">
@@ -47,7 +49,7 @@ export function AnimalCard(props: AnimalSummaryProps) {
           ) : null}
         </View>
         <View className="flex-row">
-          <Badge {...badge} />
+          <Badge {...badge} icon={isNarrow ? undefined : badge.icon} />
         </View>
       </View>
     </Pressable>

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { AnimalAvatar } from "@/components/ui/record-image";
 import { Text } from "@/components/ui/text";
-import { joinDetails } from "@/i18n/describe-event";
+import { joinDetails } from "@/i18n/join-text";
 
 import { useAnimalSummary, type AnimalSummaryProps } from "./use-animal-summary";
 
@@ -16,7 +16,7 @@ export function AnimalRow(props: AnimalSummaryProps) {
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => router.push(`/animal/${animal.id}`)}
+      onPress={() => router.navigate(`/animal/${animal.id}`)}
       className="flex-row items-center gap-3 px-3.5 py-2.5 active:bg-input"
     >
       <AnimalAvatar animal={animal} />

@@ -17,7 +17,7 @@ import { t } from "@/i18n";
 import { AnimalList } from "./animal-list";
 
 function openAnimalForm(): void {
-  router.push("/animal/new");
+  router.navigate("/animal/new");
 }
 
 export function AnimalsScreen() {

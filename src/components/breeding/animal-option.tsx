@@ -2,6 +2,7 @@ import type { SheetOption } from "@/components/ui/option-sheet";
 import { AnimalAvatar } from "@/components/ui/record-image";
 import type { Animal } from "@/domain/animal";
 import { t } from "@/i18n";
+import { joinDetails } from "@/i18n/join-text";
 
 export function createAnimalOption(animal: Animal): SheetOption {
   const details = [
@@ -12,7 +13,7 @@ export function createAnimalOption(animal: Animal): SheetOption {
   return {
     value: animal.id,
     label: animal.name,
-    description: details.filter(Boolean).join(" · "),
+    description: joinDetails(...details),
     leading: <AnimalAvatar animal={animal} size={40} />,
   };
 }

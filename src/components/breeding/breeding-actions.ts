@@ -9,14 +9,14 @@ import type { LayCancellation } from "@/hooks/breeding/use-lay-cancellation";
 import { t } from "@/i18n";
 
 export function openNewEventForm(animalId: string, type: BreedingEvent["type"]): void {
-  router.push(`/animal/${animalId}/log/${type}`);
+  router.navigate(`/animal/${animalId}/log/${type}`);
 }
 
 export function createHatchAction(clutch: EggsEvent): SheetAction {
   return {
     label: t(`breeding.actions.${isHatchRecorded(clutch) ? "editHatch" : "recordHatch"}`),
     icon: "hatch",
-    onPress: () => router.push(`/animal/${clutch.animalId}/hatch/${clutch.id}`),
+    onPress: () => router.navigate(`/animal/${clutch.animalId}/hatch/${clutch.id}`),
   };
 }
 
@@ -26,7 +26,7 @@ export function createClutchActions(clutch: EggsEvent): SheetAction[] {
     {
       label: t("breeding.actions.editClutch"),
       icon: "edit",
-      onPress: () => router.push(`/animal/${clutch.animalId}/event/${clutch.id}`),
+      onPress: () => router.navigate(`/animal/${clutch.animalId}/event/${clutch.id}`),
     },
   ];
 }
@@ -46,7 +46,7 @@ export function createLayActions(
     editDate: {
       label: t(`breeding.actions.${getExpectedLayDate(event) ? "changeLayDate" : "setLayDate"}`),
       icon: "calendar",
-      onPress: () => router.push(`/animal/${motherId}/event/${event.id}`),
+      onPress: () => router.navigate(`/animal/${motherId}/event/${event.id}`),
     },
     cancelLay: {
       label: t("breeding.actions.cancelLay"),
@@ -60,6 +60,6 @@ export function createOpenAnimalAction({ id, name }: Animal): SheetAction {
   return {
     label: t("breeding.actions.openAnimal", { name }),
     icon: "animal",
-    onPress: () => router.push(`/animal/${id}`),
+    onPress: () => router.navigate(`/animal/${id}`),
   };
 }

@@ -37,9 +37,9 @@ function BreedingEmptyState({ hasAnimals, logActions }: BreedingEmptyStateProps)
           ))
         ) : (
           <Button
-            label={t("breeding.empty.addAnimal")}
+            label={t("animals.add")}
             icon="add"
-            onPress={() => router.push("/animal/new")}
+            onPress={() => router.navigate("/animal/new")}
           />
         )}
       </EmptyState>

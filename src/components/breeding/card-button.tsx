@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import type { Animal } from "@/domain/animal";
 import { t } from "@/i18n";
 
-type CardButtonProps = Pick<ButtonProps, "variant" | "className"> & {
+type CardButtonProps = Pick<ButtonProps, "variant" | "isDisabled" | "className"> & {
   action: Pick<SheetAction, "label" | "onPress">;
   mother: Animal;
 };

@@ -19,7 +19,7 @@ import { t } from "@/i18n";
 import { EggRow } from "./egg-row";
 
 function HatchlingFields({ model }: { model: ReturnType<typeof useHatchForm> }) {
-  const { form, addsHatchlings, hatchlingNames, existingHatchlingCount } = model;
+  const { form, addsHatchlings, hatchlingNames, addedHatchlingCount } = model;
   const count = hatchlingNames.length;
   const first = hatchlingNames[0];
   const last = hatchlingNames.at(-1);
@@ -31,8 +31,8 @@ function HatchlingFields({ model }: { model: ReturnType<typeof useHatchForm> }) 
           name="addsHatchlings"
           label={t("breeding.hatch.addHatchlings")}
           description={
-            existingHatchlingCount > 0
-              ? t("breeding.hatch.alreadyAdded", { count: existingHatchlingCount })
+            addedHatchlingCount > 0
+              ? t("breeding.hatch.alreadyAdded", { count: addedHatchlingCount })
               : t("breeding.hatch.addHatchlingsHint")
           }
         />

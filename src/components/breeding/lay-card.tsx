@@ -8,6 +8,7 @@ import type { LaySummary } from "@/domain/breeding/breeding-overview";
 import { getEventDate } from "@/domain/event";
 import type { LayCancellation } from "@/hooks/breeding/use-lay-cancellation";
 import { useToday } from "@/hooks/use-now";
+import { usePressCooldown } from "@/hooks/use-press-cooldown";
 import { useFormatter } from "@/hooks/use-runtime";
 import { t } from "@/i18n";
 import { describeDates, describePairings } from "@/i18n/describe-breeding";
@@ -25,23 +26,33 @@ export function LayCard({ summary, layCancellation, openMenu }: LayCardProps) {
   const today = useToday();
   const formatter = useFormatter();
   const actions = createLayActions(mother.id, mainEvent, layCancellation);
+  const { isCoolingDown, runWithCooldown } = usePressCooldown();
   const rowProps = {
     title: mother.name,
     titleVariant: "subtitle" as const,
     leading: <AnimalAvatar animal={mother} />,
   };
+  const undoAction = {
+    label: t("breeding.actions.undo"),
+    onPress: () => runWithCooldown(() => layCancellation.undoCancellation(mother.id)),
+  };
+  const cancelAction = {
+    ...actions.cancelLay,
+    onPress: () => runWithCooldown(actions.cancelLay.onPress),
+  };
 
+  // Both states have a row of buttons, so that the next card does not move under the finger.
   if (layCancellation.isCancelled(mother.id)) {
-    const undoAction = {
-      label: t("breeding.actions.undo"),
-      onPress: () => layCancellation.undoCancellation(mother.id),
-    };
     return (
-      <Panel className="flex-row items-center">
-        <View className="flex-1">
-          <ListRow {...rowProps} subtitle={t("breeding.actions.cancelLay")} />
-        </View>
-        <CardButton action={undoAction} mother={mother} variant="link" />
+      <Panel>
+        <ListRow {...rowProps} subtitle={t("breeding.actions.cancelLay")} />
+        <CardButton
+          action={undoAction}
+          mother={mother}
+          variant="neutral"
+          isDisabled={isCoolingDown}
+          className="mx-3.5 mb-3.5"
+        />
       </Panel>
     );
   }
@@ -71,9 +82,16 @@ export function LayCard({ summary, layCancellation, openMenu }: LayCardProps) {
           action={date ? actions.logEggs : actions.editDate}
           mother={mother}
           variant="tonal"
+          isDisabled={isCoolingDown}
           className="grow-[3]"
         />
-        <CardButton action={actions.cancelLay} mother={mother} variant="plain" className="grow" />
+        <CardButton
+          action={cancelAction}
+          isDisabled={isCoolingDown}
+          mother={mother}
+          variant="plain"
+          className="grow"
+        />
       </View>
     </Panel>
   );

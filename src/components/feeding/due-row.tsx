@@ -1,4 +1,4 @@
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
@@ -6,16 +6,13 @@ import { AnimalAvatar } from "@/components/ui/record-image";
 import { Text } from "@/components/ui/text";
 import type { Animal } from "@/domain/animal";
 import type { FeedingActions } from "@/hooks/feeding/use-feeding-list";
-import { usePressCooldown } from "@/hooks/feeding/use-press-cooldown";
+import { usePressCooldown } from "@/hooks/use-press-cooldown";
 import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/hooks/use-runtime";
-import { useIsLargeText } from "@/hooks/use-theme";
+import { useIsLargeText, useIsNarrowWindow } from "@/hooks/use-theme";
 import { t } from "@/i18n";
 
 import { describeDueAnimal, describeLoggedAnimal } from "./describe-due-row";
-
-/** Below this window width, the avatar would leave too little room for the texts. */
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 type DueRowProps = {
   animal: Animal;
@@ -30,7 +27,7 @@ export function DueRow({ animal, previousAnimal, isOverdue, actions }: DueRowPro
   const formatter = useFormatter();
   const today = useToday();
   const isStacked = useIsLargeText();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = !useIsNarrowWindow();
   const { isCoolingDown, runWithCooldown } = usePressCooldown();
   const { name } = animal;
   const { meal, timing, refusals } = previousAnimal

@@ -14,8 +14,8 @@ import {
 } from "@/hooks/feeding/use-feeding-form";
 import type { EventFormProps } from "@/hooks/forms/use-event-form";
 import { t } from "@/i18n";
+import { ChoiceChips } from "@/components/ui/choice-chips";
 
-import { ChoiceChips } from "./choice-chips";
 import { NextFeedingRow } from "./next-feeding-row";
 
 const OUTCOME_OPTIONS = [

@@ -62,12 +62,13 @@ function NoSchedules() {
   const hasActiveAnimal = useAnimals().some(({ status }) => status === "active");
   return (
     <EmptyState
-      illustration={{ group: "frog" }}
+      illustration={{ group: "snake" }}
       title={t("feeding.tab.emptyTitle")}
       message={t("feeding.tab.emptyMessage")}
     >
       <Button
-        label={t(hasActiveAnimal ? "feeding.tab.chooseAnimal" : "feeding.tab.addAnimal")}
+        label={t(hasActiveAnimal ? "feeding.tab.chooseAnimal" : "animals.add")}
+        icon={hasActiveAnimal ? undefined : "add"}
         onPress={() => router.navigate(hasActiveAnimal ? "/" : "/animal/new")}
       />
     </EmptyState>

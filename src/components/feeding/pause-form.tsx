@@ -8,8 +8,8 @@ import { addCalendarDays } from "@/domain/dates";
 import { usePauseForm } from "@/hooks/feeding/use-pause-form";
 import { useToday } from "@/hooks/use-now";
 import { t } from "@/i18n";
+import { ChoiceChips } from "@/components/ui/choice-chips";
 
-import { ChoiceChips } from "./choice-chips";
 import { NextFeedingRow } from "./next-feeding-row";
 
 const WEEK_COUNTS = [1, 2, 6, 12];

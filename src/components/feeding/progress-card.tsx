@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import type { Animal } from "@/domain/animal";
 import type { FeedingList } from "@/domain/feeding-list";
 import type { FeedingActions } from "@/hooks/feeding/use-feeding-list";
-import { usePressCooldown } from "@/hooks/feeding/use-press-cooldown";
+import { usePressCooldown } from "@/hooks/use-press-cooldown";
 import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/hooks/use-runtime";
 import { t } from "@/i18n";

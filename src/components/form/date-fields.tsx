@@ -6,8 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import {
   getTimestampDate,
   getTimestampTime,
-  toInstant,
-  toTimestamp,
+  moveTimestamp,
   type ClockTime,
   type LocalDate,
 } from "@/domain/dates";
@@ -79,7 +78,7 @@ export function TimeField<Draft extends FieldValues, Values>({
   );
 }
 
-/** The draft holds a `Timestamp`, which keeps its offset and seconds until it is changed. */
+/** The draft holds a `Timestamp`, which keeps its seconds until it is changed. */
 export function TimestampField<Draft extends FieldValues, Values>({
   control,
   name,
@@ -92,7 +91,7 @@ export function TimestampField<Draft extends FieldValues, Values>({
 
   function setTimestamp(nextDate: LocalDate, nextTime: ClockTime): void {
     if (nextDate !== date || nextTime !== time)
-      field.onChange(toTimestamp(toInstant(nextDate, nextTime)));
+      field.onChange(moveTimestamp(field.value, nextDate, nextTime));
   }
 
   const input = (

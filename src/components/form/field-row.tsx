@@ -1,11 +1,17 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { PanelRow } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => {
+    // Only Android implements `aria-live`.
+    if (message && Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 pb-1">

@@ -17,12 +17,11 @@ const FOCUSED_INPUT_CLEARANCE = 64;
 
 type FormScreenProps = SheetHeaderProps & {
   form: FormController;
-  saveLabel?: string;
   children: ReactNode;
 };
 
 /** The frame of a modal form. Save stays above the keyboard. */
-export function FormScreen({ form, saveLabel, children, ...headerProps }: FormScreenProps) {
+export function FormScreen({ form, children, ...headerProps }: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const [isSaveLocked, setIsSaveLocked] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -51,7 +50,7 @@ export function FormScreen({ form, saveLabel, children, ...headerProps }: FormSc
           {form.status === "invalid" && <FieldError message={t("form.hasErrors")} />}
           {form.status === "failed" && <FieldError message={t("form.saveFailed")} />}
           <Button
-            label={saveLabel ?? t("common.save")}
+            label={t("common.save")}
             isBusy={form.status === "saving" || isSaveLocked}
             onPress={form.submit}
           />

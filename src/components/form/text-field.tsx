@@ -15,10 +15,7 @@ import { FieldError } from "./field-row";
 const COUNTER_THRESHOLD = 0.75;
 
 type TextFieldProps<Draft extends FieldValues, Values> = FieldProps<Draft, Values> &
-  Pick<
-    TextInputProps,
-    "placeholder" | "autoCapitalize" | "autoCorrect" | "autoFocus" | "multiline"
-  > & {
+  Pick<TextInputProps, "placeholder" | "autoCapitalize" | "autoCorrect" | "multiline"> & {
     /** Shown in the character count. The schema enforces it, so typed text is never cut. */
     maxLength?: number;
     /** Suggestions or hints below the input. */

@@ -6,6 +6,7 @@ import type { Animal } from "@/domain/animal";
 import { getEventDate } from "@/domain/event";
 import { useOpenIllnesses } from "@/hooks/health/use-open-illnesses";
 import { useToday } from "@/hooks/use-now";
+import { usePressCooldown } from "@/hooks/use-press-cooldown";
 import { useFormatter } from "@/hooks/use-runtime";
 import { t } from "@/i18n";
 
@@ -15,6 +16,7 @@ export function OpenIllnessList({ animal }: { animal: Animal }) {
   const formatter = useFormatter();
   const today = useToday();
   const { illnesses, resolveIllness } = useOpenIllnesses(animal.id);
+  const { isCoolingDown, runWithCooldown } = usePressCooldown();
 
   if (illnesses.length === 0) return null;
   return (
@@ -33,7 +35,8 @@ export function OpenIllnessList({ animal }: { animal: Animal }) {
             accessibilityLabel: t("care.illness.markResolvedLabel", {
               diagnosis: illness.diagnosis,
             }),
-            onPress: () => resolveIllness(illness),
+            isDisabled: isCoolingDown,
+            onPress: () => runWithCooldown(() => resolveIllness(illness)),
           }}
         />
       ))}

@@ -5,17 +5,15 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen-scroll-view";
 import { StackScreen } from "@/components/ui/stack-screen";
 import { useCameraStatus } from "@/hooks/labels/use-camera-status";
-import { useAction } from "@/hooks/use-action";
+import { useSystemSettingsAction } from "@/hooks/use-system-settings";
 import { useThemeColors } from "@/hooks/use-theme";
 import { t } from "@/i18n";
-import { useServices } from "@/services/services-context";
 
 import { Viewfinder } from "./viewfinder";
 
 export function ScanScreen() {
   const colors = useThemeColors();
-  const { device } = useServices();
-  const runAction = useAction();
+  const systemSettingsAction = useSystemSettingsAction();
   const { status, handleCameraError, restartCamera } = useCameraStatus();
   return (
     <StackScreen title={t("labels.scan.title")}>
@@ -30,10 +28,7 @@ export function ScanScreen() {
             title={t("labels.scan.deniedTitle")}
             message={t("labels.scan.deniedMessage")}
           >
-            <Button
-              label={t("common.openSettings")}
-              onPress={() => runAction(device.openSystemSettings)}
-            />
+            <Button {...systemSettingsAction} />
           </EmptyState>
         )}
         {status === "failed" && (

@@ -10,12 +10,11 @@ import { RecordImage } from "@/components/ui/record-image";
 import { Text } from "@/components/ui/text";
 import type { SpeciesGroup } from "@/domain/species";
 import { usePhotoImport } from "@/hooks/photos/use-photo-import";
-import { useAction } from "@/hooks/use-action";
+import { useSystemSettingsAction } from "@/hooks/use-system-settings";
 import { useSheet } from "@/hooks/use-sheet";
 import { useThemeColors } from "@/hooks/use-theme";
 import { t } from "@/i18n";
 import type { PhotoSource } from "@/services/photo-picker";
-import { useServices } from "@/services/services-context";
 
 const PHOTO_SOURCES: PhotoSource[] = ["camera", "library"];
 
@@ -34,8 +33,7 @@ export function PhotoField<Draft extends FieldValues, Values>({
   groups,
 }: PhotoFieldProps<Draft, Values>) {
   const colors = useThemeColors();
-  const { device } = useServices();
-  const runAction = useAction();
+  const systemSettingsAction = useSystemSettingsAction();
   const sheet = useSheet();
   const { field } = useController({ control, name });
   const { state, importPhoto } = usePhotoImport(field.onChange);
@@ -87,10 +85,7 @@ export function PhotoField<Draft extends FieldValues, Values>({
           tone="warning"
           title={t(`photos.denied.${state.source}.title`)}
           message={t(`photos.denied.${state.source}.message`)}
-          action={{
-            label: t("common.openSettings"),
-            onPress: () => runAction(device.openSystemSettings),
-          }}
+          action={systemSettingsAction}
         />
       )}
       <ActionSheet

@@ -1,17 +1,15 @@
 import { Pressable, View } from "react-native";
 
-import { Columns } from "@/components/ui/columns";
+import { EventTypeGrid } from "@/components/ui/event-type-grid";
 import { EventBadge } from "@/components/ui/event-badge";
 import { Icon } from "@/components/ui/icon";
 import { Section } from "@/components/ui/panel";
 import { Text } from "@/components/ui/text";
-import { EVENT_TYPES, type EventType } from "@/domain/event";
+import type { EventType } from "@/domain/event";
 import type { HistorySelection } from "@/hooks/report/use-history-selection";
 import { useFormatter } from "@/hooks/use-runtime";
 import { t } from "@/i18n";
 import { describeEntryCount } from "@/i18n/describe-entry-count";
-
-const TYPE_ROWS = [0, 2, 4].map((index) => EVENT_TYPES.slice(index, index + 2));
 
 function TypeTile({ type, selection }: { type: EventType; selection: HistorySelection }) {
   const formatter = useFormatter();
@@ -49,13 +47,9 @@ function TypeTile({ type, selection }: { type: EventType; selection: HistorySele
 export function TypeSection({ selection }: { selection: HistorySelection }) {
   return (
     <Section title={t("report.types")}>
-      {TYPE_ROWS.map((types, index) => (
-        <Columns key={index}>
-          {types.map((type) => (
-            <TypeTile key={type} type={type} selection={selection} />
-          ))}
-        </Columns>
-      ))}
+      <EventTypeGrid
+        renderTile={(type) => <TypeTile key={type} type={type} selection={selection} />}
+      />
     </Section>
   );
 }

@@ -26,7 +26,7 @@ export function SettingsScreen() {
               subtitle={t("settings.aboutHint")}
               leading={<Icon name="info" tone="accent" />}
               trailing={<Icon name="chevron" size={18} tone="secondary" />}
-              onPress={() => router.push("/about")}
+              onPress={() => router.navigate("/about")}
             />
           </Panel>
         </Section>

@@ -48,7 +48,8 @@ function RootStack() {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          presentation: FORM_ROUTE_NAMES.has(route.name) ? "modal" : "card",
+          // With an explicit "card", iOS would open a linked screen behind an open form.
+          presentation: FORM_ROUTE_NAMES.has(route.name) ? "modal" : undefined,
           // iOS 26 swipes back from anywhere, which would take over a drag across the weight chart.
           fullScreenGestureEnabled: false,
           animation: isMotionReduced ? "fade" : "default",

@@ -35,7 +35,7 @@ export function TerrariumHeader({ terrarium, occupantCount, groups }: TerrariumS
           </AdaptiveRow>
         </View>
         <Button
-          label={t("terrariums.detail.addAnimal")}
+          label={t("animals.add")}
           icon="add"
           onPress={() => router.navigate(`/animal/new?terrariumId=${terrarium.id}`)}
         />

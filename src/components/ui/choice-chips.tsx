@@ -1,4 +1,4 @@
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Chip, ChipGroup } from "./chip";
 
 type ChoiceChipsProps = {
   choices: readonly { value: string; label: string }[];

@@ -15,10 +15,8 @@ type ListRowProps = {
   value?: string;
   valueCaption?: string;
   leading?: ReactNode;
-  /** Decorative content after the value. Describe it in `accessibilityLabel`. */
+  /** Decorative content after the value. */
   trailing?: ReactNode;
-  /** Defaults to the four texts, joined. */
-  accessibilityLabel?: string;
   /** Draws a divider above the row, as `RowPanel` expects. */
   hasDivider?: boolean;
   onPress?(): void;
@@ -34,7 +32,6 @@ export function ListRow({
   valueCaption,
   leading,
   trailing,
-  accessibilityLabel,
   hasDivider,
   onPress,
 }: ListRowProps) {
@@ -78,9 +75,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-label={
-        accessibilityLabel ?? [title, subtitle, value, valueCaption].filter(Boolean).join(", ")
-      }
+      aria-label={[title, subtitle, value, valueCaption].filter(Boolean).join(", ")}
       onPress={() => void onPress()}
       className={`${className} active:bg-input`}
     >

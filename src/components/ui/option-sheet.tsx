@@ -25,7 +25,6 @@ export type SheetOption = {
 type OptionSheetProps = {
   controller: SheetController;
   title: string;
-  subtitle?: string;
   options: readonly SheetOption[];
   selectedValue?: string;
   /** Called once the sheet has closed. */
@@ -68,7 +67,6 @@ function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
 export function OptionSheet({
   controller,
   title,
-  subtitle,
   options,
   selectedValue,
   onSelect,
@@ -90,7 +88,7 @@ export function OptionSheet({
   }
 
   return (
-    <Sheet controller={controller} title={title} subtitle={subtitle} hasList={isLongList}>
+    <Sheet controller={controller} title={title} hasList={isLongList}>
       {isLongList ? (
         <SearchableOptions options={options} renderOption={renderOption} />
       ) : (

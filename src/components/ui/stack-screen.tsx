@@ -10,13 +10,12 @@ import { Text } from "./text";
 
 type StackScreenProps = {
   title?: string;
-  actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A pushed screen with a Back button. `footer` stays below the scrolling content. */
-export function StackScreen({ title, actions, footer, children }: StackScreenProps) {
+export function StackScreen({ title, footer, children }: StackScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -32,7 +31,6 @@ export function StackScreen({ title, actions, footer, children }: StackScreenPro
             </Text>
           ) : null}
         </View>
-        {actions}
       </View>
       {children}
       {footer && <View className="gap-3 px-4 py-3">{footer}</View>}

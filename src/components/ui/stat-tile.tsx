@@ -1,6 +1,9 @@
 import { Panel } from "./panel";
 import { Text, type Tone } from "./text";
 
+/** A longer value would wrap in a tile of half the screen's width. */
+const MAX_LARGE_VALUE_LENGTH = 10;
+
 type StatTileProps = { label: string; value: string; caption?: string; tone?: Tone };
 
 export function StatTile({ label, value, caption, tone }: StatTileProps) {
@@ -9,7 +12,7 @@ export function StatTile({ label, value, caption, tone }: StatTileProps) {
       <Text variant="label" tone="secondary" className="mb-0.5">
         {label}
       </Text>
-      <Text variant="dataLarge" tone={tone}>
+      <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? "data" : "dataLarge"} tone={tone}>
         {value}
       </Text>
       {caption ? (

@@ -27,7 +27,8 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: S
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        // `Switch` does not map `aria-label` to the native prop.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -2,8 +2,10 @@ import { EventFormScreen } from "@/components/form/event-form-screen";
 import { FieldHint } from "@/components/form/field-row";
 import { NumberField } from "@/components/form/number-field";
 import { ResultRow } from "@/components/form/result-row";
+import { Banner } from "@/components/ui/banner";
 import { RowPanel } from "@/components/ui/panel";
 import { getEventDate, type WeightEvent } from "@/domain/event";
+import { isImplausibleChange } from "@/domain/weight";
 import type { EventFormProps } from "@/hooks/forms/use-event-form";
 import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/hooks/use-runtime";
@@ -53,6 +55,16 @@ export function WeightForm({ animal, event }: EventFormProps<WeightEvent>) {
           />
         )}
       </RowPanel>
+      {previousWeight &&
+        grams !== undefined &&
+        isImplausibleChange(previousWeight.grams, grams) && (
+          <Banner
+            icon="alert"
+            tone="warning"
+            title={t("care.weight.checkUnit")}
+            message={t("care.weight.checkUnitHint", { unit: weightUnit })}
+          />
+        )}
     </EventFormScreen>
   );
 }

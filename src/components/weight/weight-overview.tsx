@@ -18,7 +18,7 @@ export function WeightOverview({ animal }: { animal: Animal }) {
       label={t("care.weight.log")}
       icon="add"
       variant="tonal"
-      onPress={() => router.push(`/animal/${animal.id}/log/weight`)}
+      onPress={() => router.navigate(`/animal/${animal.id}/log/weight`)}
     />
   );
 

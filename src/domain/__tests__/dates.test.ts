@@ -4,6 +4,7 @@ import {
   getTimestampDate,
   getTimestampTime,
   isInFuture,
+  moveTimestamp,
   toClockTime,
   toInstant,
   toLocalDate,
@@ -86,5 +87,21 @@ describe("isInFuture", () => {
 
   it("is true one second later", () => {
     expect(isInFuture("2027-01-10T10:05:01+01:00", now)).toBe(true);
+  });
+});
+
+describe("moveTimestamp", () => {
+  it("keeps the offset of a timestamp from another zone", () => {
+    expect(moveTimestamp("2027-07-22T18:00:30+05:45", "2027-07-22", "18:05")).toBe(
+      "2027-07-22T18:05:00+05:45",
+    );
+  });
+
+  it("follows daylight saving for a timestamp from the current zone", () => {
+    const summerTimestamp = toTimestamp(toInstant("2027-07-22", "18:00"));
+
+    expect(moveTimestamp(summerTimestamp, "2027-01-05", "18:00")).toBe(
+      toTimestamp(toInstant("2027-01-05", "18:00")),
+    );
   });
 });

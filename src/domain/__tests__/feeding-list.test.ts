@@ -27,6 +27,14 @@ it("groups the animals into overdue, today and upcoming", () => {
   expect(listNames(list)).toEqual([["Noodle"], ["Pip"], ["Mango"]]);
 });
 
+it("keeps Undo across midnight", () => {
+  const snapshots = new Map([[mango.id, { animal: mango, takenAt: new Date("2027-01-10T23:50") }]]);
+
+  const list = buildFeedingList([fedMango], snapshots, new Date("2027-01-11T00:10"));
+
+  expect(list.sections.overdue).toMatchObject([{ previousAnimal: mango }]);
+});
+
 it("omits an animal without a schedule", () => {
   const list = buildFeedingList([updateAnimal(pip, { status: "sold" })], new Map(), NOW);
 

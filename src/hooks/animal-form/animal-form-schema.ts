@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { animalStatusSchema, sexSchema, type Animal } from "@/domain/animal";
 import { clockTimeSchema } from "@/domain/field-schemas";
+import { MAX_INTERVAL_DAYS } from "@/domain/event";
 
 import {
   createOptionalIntegerInput,
@@ -20,7 +21,7 @@ export const animalFormSchema = z.object({
   terrariumId: optionalSelectionInput,
   photoUri: optionalSelectionInput,
   status: animalStatusSchema,
-  feedIntervalDays: createOptionalIntegerInput(1, 365),
+  feedIntervalDays: createOptionalIntegerInput(1, MAX_INTERVAL_DAYS),
   feedTime: clockTimeSchema,
   remindersOn: z.boolean(),
   lastFedDate: optionalPastDateInput,

@@ -2,15 +2,13 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { Animal } from "@/domain/animal";
-import { findById } from "@/domain/collection";
 import { toInstant, toTimestamp } from "@/domain/dates";
 import { applyAnimalEdit, deriveSchedule } from "@/domain/feeding-schedule";
 import { suggestSpecies } from "@/domain/species";
-import { saveAnimal } from "@/state/commands/save-animal";
-import type { Store } from "@/state/store";
+import { createBlankAnimal, saveAnimal } from "@/state/commands/save-animal";
 
 import { useRecordForm } from "../forms/use-record-form";
-import { useAnimals } from "../use-collection";
+import { useAnimals, useTerrarium } from "../use-collection";
 import { useNow } from "../use-now";
 import { useStore } from "../use-runtime";
 import { animalFormSchema, toAnimalDraft } from "./animal-form-schema";
@@ -22,25 +20,12 @@ export type AnimalFormProps = { animal?: Animal; terrariumId?: string };
 
 export type AnimalFormController = ReturnType<typeof useAnimalForm>;
 
-function createBlankAnimal(store: Store, terrariumId: string | undefined): Animal {
-  const { settings, terrariums } = store.getCollection();
-  const createdAt = new Date().toISOString();
-  return {
-    id: store.services.device.createId(),
-    name: "",
-    sex: "unknown",
-    terrariumId: findById(terrariums, terrariumId)?.id,
-    status: "active",
-    feedTime: settings.defaultFeedTime,
-    remindersOn: true,
-    createdAt,
-    updatedAt: createdAt,
-  };
-}
-
 export function useAnimalForm({ animal, terrariumId }: AnimalFormProps) {
   const store = useStore();
-  const [initialAnimal] = useState(() => animal ?? createBlankAnimal(store, terrariumId));
+  const terrarium = useTerrarium(terrariumId);
+  const [initialAnimal] = useState(
+    () => animal ?? { ...createBlankAnimal(store), terrariumId: terrarium?.id },
+  );
   const { id } = initialAnimal;
   const form = useRecordForm({
     schema: animalFormSchema,

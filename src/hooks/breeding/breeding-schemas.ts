@@ -89,9 +89,9 @@ export function createEggsSchema(existingClutch: EggsEvent | undefined) {
     });
 }
 
-/** The output includes `hatchlingNames`, which is empty unless hatchlings are to be added. */
+/** The output includes `hatchlingNames`, for those that are to be added and not added yet. */
 export function createHatchSchema(clutch: EggsEvent, animals: readonly Animal[]) {
-  const { fertileCount } = clutch;
+  const { fertileCount, addedHatchlingCount = 0 } = clutch;
   return z
     .object({
       actualHatchDate: optionalPastDateInput.pipe(
@@ -108,7 +108,7 @@ export function createHatchSchema(clutch: EggsEvent, animals: readonly Animal[])
       namePrefix: z.string().trim(),
     })
     .transform(({ addsHatchlings, namePrefix, ...hatch }, context) => {
-      const count = addsHatchlings ? hatch.hatchedCount : 0;
+      const count = addsHatchlings ? Math.max(0, hatch.hatchedCount - addedHatchlingCount) : 0;
       const hatchlingNames = createHatchlingNames(namePrefix, count, animals);
       if (count > 0 && namePrefix === "")
         addFieldIssue(context, "namePrefix", t("form.errors.nameRequired"));

@@ -7,7 +7,6 @@ import { suggestNamePrefix } from "@/domain/breeding/hatchling-names";
 import { countDaysBetween } from "@/domain/dates";
 import { getEventDate, type EggsEvent } from "@/domain/event";
 import { t } from "@/i18n";
-import { useServices } from "@/services/services-context";
 import { recordHatch, removeHatch } from "@/state/commands/breeding-commands";
 
 import { toInputText } from "../forms/input-schemas";
@@ -16,16 +15,18 @@ import { useAnimals } from "../use-collection";
 import { useToday } from "../use-now";
 import { useStore } from "../use-runtime";
 import { createHatchSchema, eggCountInput } from "./breeding-schemas";
+import { useConfirmDeletion } from "../use-confirm-deletion";
 
 export type HatchFormProps = { mother: Animal; clutch: EggsEvent };
 
 export function useHatchForm({ mother, clutch }: HatchFormProps) {
   const store = useStore();
-  const { dialogs } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const today = useToday();
   // Read once, so that the form does not change while it closes after its own save.
   const [animals] = useState(useAnimals());
   const [isEditing] = useState(isHatchRecorded(clutch));
+  const [addedHatchlingCount] = useState(clutch.addedHatchlingCount ?? 0);
 
   const schema = createHatchSchema(clutch, animals);
   const defaultHatchDate = clutch.actualHatchDate ?? today;
@@ -41,13 +42,11 @@ export function useHatchForm({ mother, clutch }: HatchFormProps) {
   });
 
   async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await dialogs.showDialog({
-      title: t("breeding.hatch.removeTitle"),
-      message: t("breeding.hatch.removeMessage"),
-      confirmLabel: t("breeding.hatch.removeConfirm"),
-      cancelLabel: t("common.cancel"),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      t("breeding.hatch.removeTitle"),
+      t("breeding.hatch.removeMessage"),
+      t("breeding.hatch.removeConfirm"),
+    );
     if (isConfirmed) await form.commitAndClose(() => removeHatch(store, clutch));
   }
 
@@ -57,12 +56,10 @@ export function useHatchForm({ mother, clutch }: HatchFormProps) {
     isEditing,
     confirmRemoval,
     elapsedDays: countDaysBetween(getEventDate(clutch), draft.actualHatchDate ?? today),
-    hasHatchlings: eggCountInput.safeParse(draft.hatchedCount).data !== 0,
+    hasHatchlings:
+      (eggCountInput.safeParse(draft.hatchedCount).data ?? Infinity) > addedHatchlingCount,
     addsHatchlings: draft.addsHatchlings,
     hatchlingNames: schema.safeParse(draft).data?.hatchlingNames ?? [],
-    /** Animals that look like hatchlings of this clutch; no record links the two. */
-    existingHatchlingCount: animals.filter(
-      ({ species, birthDate }) => species === mother.species && birthDate === draft.actualHatchDate,
-    ).length,
+    addedHatchlingCount,
   };
 }

@@ -62,7 +62,9 @@ export const optionalDecimalInput = z
             decimal: input.decimal,
             unambiguousDecimal: toInputText(input.decimal),
           })
-        : t("form.errors.positiveNumber"),
+        : t(
+            `form.errors.${input.status === "valid" || text.startsWith("-") ? "positiveNumber" : "numberFormat"}`,
+          ),
     );
     return z.NEVER;
   });

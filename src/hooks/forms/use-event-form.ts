@@ -5,12 +5,12 @@ import type { Animal } from "@/domain/animal";
 import { toTimestamp } from "@/domain/dates";
 import type { AnimalEvent } from "@/domain/event";
 import { t } from "@/i18n";
-import { useServices } from "@/services/services-context";
 import { deleteEvent, getEventIdentity } from "@/state/commands/event-commands";
 
 import { useStore } from "../use-runtime";
 import { noteInput, occurredAtInput } from "./input-schemas";
 import { useRecordForm, type FormController } from "./use-record-form";
+import { useConfirmDeletion } from "../use-confirm-deletion";
 
 /** The fields of every event form, to spread into its schema. */
 export const eventInputShape = { occurredAt: occurredAtInput, note: noteInput };
@@ -44,7 +44,7 @@ export function useEventForm<Draft extends EventDraft, Values>({
   deleteMessage,
 }: EventFormOptions<Draft, Values>) {
   const store = useStore();
-  const { dialogs } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const form = useRecordForm({
     schema,
     defaultValues: {
@@ -56,13 +56,10 @@ export function useEventForm<Draft extends EventDraft, Values>({
   });
 
   async function confirmDelete(existingEvent: AnimalEvent): Promise<void> {
-    const isConfirmed = await dialogs.showDialog({
-      title: t("form.deleteEventTitle"),
-      message: deleteMessage ?? t("form.deleteEventMessage"),
-      confirmLabel: t("common.delete"),
-      cancelLabel: t("common.cancel"),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      t("form.deleteEventTitle"),
+      deleteMessage ?? t("form.deleteEventMessage"),
+    );
     if (isConfirmed) await form.commitAndClose(() => deleteEvent(store, existingEvent));
   }
 

@@ -34,11 +34,7 @@ export function useRecordForm<Draft extends FieldValues, Values>({
 }: RecordFormOptions<Draft, Values>) {
   const { dialogs } = useServices();
   const runAction = useAction();
-  const { control, handleSubmit, setValue, getValues, subscribe, trigger } = useForm<
-    Draft,
-    unknown,
-    Values
-  >({
+  const { control, handleSubmit, setValue, subscribe, trigger } = useForm<Draft, unknown, Values>({
     resolver: zodResolver(schema),
     defaultValues,
   });
@@ -87,5 +83,5 @@ export function useRecordForm<Draft extends FieldValues, Values>({
 
   const status: FormController["status"] =
     Object.keys(errors).length > 0 ? "invalid" : commitStatus;
-  return { control, setValue, getValues, status, submit, commitAndClose };
+  return { control, setValue, status, submit, commitAndClose };
 }

@@ -1,23 +1,16 @@
 import { useValue } from "@legendapp/state/react";
 
-import { showToast } from "@/hooks/show-toast";
 import { useAction } from "@/hooks/use-action";
 import { useRuntime } from "@/hooks/use-runtime";
+import { showSystemSettingsFailure, useSystemSettingsAction } from "@/hooks/use-system-settings";
 import { t } from "@/i18n";
 import { useServices } from "@/services/services-context";
-
-function showSystemFailure(): void {
-  showToast(
-    "error",
-    t("reminders.settings.systemFailed"),
-    t("reminders.settings.systemFailedHint"),
-  );
-}
 
 /** The outcome of the latest synchronization, and the action that resolves each problem in it. */
 export function useReminderStatus() {
   const { reminderSynchronizer } = useRuntime();
-  const { device, reminders } = useServices();
+  const { reminders } = useServices();
+  const systemSettingsAction = useSystemSettingsAction();
   const runAction = useAction();
   const status = useValue(() => reminderSynchronizer.getStatus());
 
@@ -29,16 +22,13 @@ export function useReminderStatus() {
 
   const permissionAction =
     status.permission === "denied"
-      ? {
-          label: t("common.openSettings"),
-          onPress: () => runAction(device.openSystemSettings, showSystemFailure),
-        }
+      ? systemSettingsAction
       : { label: t("reminders.banner.turnOn"), onPress: reminderSynchronizer.requestPermission };
 
   return {
     status,
     permissionAction,
     retry: reminderSynchronizer.refresh,
-    allowExactAlarms: () => runAction(requestExactAlarms, showSystemFailure),
+    allowExactAlarms: () => runAction(requestExactAlarms, showSystemSettingsFailure),
   };
 }

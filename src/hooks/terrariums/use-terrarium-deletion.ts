@@ -6,11 +6,13 @@ import { deleteTerrarium } from "@/state/commands/terrarium-commands";
 import { goBack } from "../navigation";
 import { useAction } from "../use-action";
 import { useStore } from "../use-runtime";
+import { useConfirmDeletion } from "../use-confirm-deletion";
 
 /** Returns a function that refuses an occupied terrarium, and deletes an empty one after asking. */
 export function useTerrariumDeletion(terrarium: Terrarium, occupantCount: number) {
   const store = useStore();
   const { dialogs } = useServices();
+  const confirmDeletion = useConfirmDeletion();
   const runAction = useAction();
   const { name } = terrarium;
 
@@ -23,13 +25,10 @@ export function useTerrariumDeletion(terrarium: Terrarium, occupantCount: number
       });
       return;
     }
-    const isConfirmed = await dialogs.showDialog({
-      title: t("terrariums.deletion.title", { name }),
-      message: t("terrariums.deletion.message"),
-      confirmLabel: t("common.delete"),
-      cancelLabel: t("common.cancel"),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      t("terrariums.deletion.title", { name }),
+      t("terrariums.deletion.message"),
+    );
     if (isConfirmed && (await runAction(() => deleteTerrarium(store, terrarium)))) goBack();
   };
 }

@@ -11,7 +11,6 @@ export const breeding = {
       "Log a mating or a clutch. Mossback counts the days to the eggs and the hatch, and reminds you in time.",
     noAnimalsMessage:
       "Add the animals you breed, then log a mating or a clutch. Mossback counts the days to the eggs and the hatch.",
-    addAnimal: "Add animal",
   },
   actions: {
     add: "Log mating or eggs",
@@ -30,7 +29,6 @@ export const breeding = {
     chooseAnimal: { mating: "Who was paired?", eggs: "Who laid the eggs?" },
   },
   summary: {
-    lastListItem: "{{items}} and {{lastItem}}",
     pairedWith: "Paired with {{names}}",
     pairedTimesWith_one: "Paired with {{names}}",
     pairedTimesWith_other: "Paired {{count}} times with {{names}}",
@@ -50,6 +48,7 @@ export const breeding = {
     dayOfTotal: "Day {{day}} of {{total}}",
     hatchedOfFertile: "{{hatchedCount}} of {{fertileCount}}",
     hatched: "hatched",
+    fertileEggs: "fertile",
     infertileEggs: "infertile",
     layCancelled: "The lay date and its reminders are removed.",
   },
@@ -129,8 +128,7 @@ export const breeding = {
     hatchlingsSection: "Hatchlings",
     addHatchlings: "Add hatchlings as animals",
     addHatchlingsHint: "With the mother's species, this hatch date and no feeding schedule.",
-    alreadyAdded_one: "You already have {{count}} animal of this species with this hatch date.",
-    alreadyAdded_other: "You already have {{count}} animals of this species with this hatch date.",
+    alreadyAdded: "Only the new ones. You added {{count}} from this clutch before.",
     namePrefix: "Names start with",
     newAnimals_one: "{{count}} new animal",
     newAnimals_other: "{{count}} new animals",

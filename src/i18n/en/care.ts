@@ -4,6 +4,8 @@ export const care = {
     field: "Weight",
     required: "Enter a weight.",
     outOfRange: "Enter a weight from {{min}} to {{max}}.",
+    checkUnit: "Check the unit",
+    checkUnitHint: "This is far from the previous weight. The field is in {{unit}}.",
     previous: "Previous entry: {{weight}} on {{date}}",
     since: "Since {{date}}",
     was: "Was {{weight}}",

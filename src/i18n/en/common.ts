@@ -14,6 +14,8 @@ export const common = {
   tryAgain: "Try again",
   actionFailed: "That could not be saved",
   actionFailedHint: "Nothing was changed. Check the phone's free space and try again.",
+  systemSettingsFailed: "The phone's settings could not be opened",
+  systemSettingsFailedHint: "Open them yourself and look for Mossback.",
   tabs: {
     animals: "Animals",
     feeding: "Feeding",

@@ -16,6 +16,7 @@ export const feeding = {
     namePlaceholder: "A name or a tub number",
     species: "Species",
     speciesPlaceholder: "Common or scientific name",
+    details: "Details",
     sex: "Sex",
     birthDate: "Born or hatched",
     terrarium: "Terrarium",
@@ -47,7 +48,7 @@ export const feeding = {
   pause: {
     title: "Pause feeding",
     explanation:
-      "For brumation or a molt. Nothing is due and no feeding reminder comes before this date. Logging a meal ends the pause early.",
+      "For brumation or a molt. Nothing is due and no feeding reminder comes before this date. Logging a meal on the day it is eaten ends the pause early.",
     until: "Pause until",
     weeks_one: "{{count}} week",
     weeks_other: "{{count}} weeks",
@@ -75,7 +76,6 @@ export const feeding = {
     noFood: "No food noted",
     emptyTitle: "No feedings scheduled",
     emptyMessage: "Give an animal a feeding interval, and it appears here with its next meal.",
-    addAnimal: "Add animal",
     chooseAnimal: "Choose an animal",
   },
 } as const;

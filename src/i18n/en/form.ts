@@ -23,6 +23,7 @@ export const form = {
     nameRequired: "Enter a name.",
     tooLong: "Use at most {{maxLength}} characters.",
     integerRange: "Enter a whole number from {{min}} to {{max}}.",
+    numberFormat: "Use digits only, such as 12 or 1.5.",
     positiveNumber: "Enter a number above 0.",
     ambiguousNumber:
       "“{{text}}” could mean {{grouped}} or {{decimal}}. Type {{grouped}} without a separator, or {{unambiguousDecimal}}.",

@@ -6,6 +6,7 @@ export const format = {
   relativeYesterday: "yesterday",
   relativeFuture: "in {{count}} days",
   relativePast: "{{count}} days ago",
+  lastListItem: "{{items}} and {{lastItem}}",
   pieces_one: "{{quantity}} piece",
   pieces_other: "{{quantity}} pieces",
   interval_one: "Every day",
@@ -17,6 +18,4 @@ export const format = {
   unscheduled: "No schedule",
   refusing_one: "Last ate {{when}}, refused once",
   refusing_other: "Last ate {{when}}, refused {{count}} times",
-  refusingNeverFed_one: "Refused once",
-  refusingNeverFed_other: "Refused {{count}} times",
 } as const;

@@ -1,13 +1,12 @@
 export const reminders = {
   channelName: "Reminders",
-  actions: { ate: "Ate", refused: "Refused" },
   notification: {
     feedingTitle: "Time to feed {{name}}",
     lastMeal: "Last meal: {{meal}}",
     noLastMeal: "Log the meal once it is offered.",
     groupTitle: "{{count}} animals are due",
-    allNames: "{{names}} and {{lastName}}",
     firstNames: "{{names}} and {{count}} more",
+    partnerOf: "{{name}}'s partner",
     layToday: "{{name}} is expected to lay today",
     layAhead: "{{name}} is expected to lay in {{count}} days",
     hatchToday: "{{name}}'s eggs are due to hatch today",
@@ -56,7 +55,5 @@ export const reminders = {
     testSentHint: "It arrives in a few seconds.",
     testFailed: "The test reminder could not be set",
     testFailedHint: "Restart Mossback and try again.",
-    systemFailed: "The phone's settings could not be opened",
-    systemFailedHint: "Open them yourself and look for Mossback.",
   },
 } as const;

@@ -13,7 +13,6 @@ export const terrariums = {
   },
   detail: {
     animals: "Animals",
-    addAnimal: "Add animal",
     noAnimals: "Nobody lives here yet. Add an animal, or edit one to move it in.",
   },
   form: {

@@ -8,7 +8,7 @@ const BACKUP_TEXT = JSON.stringify(backup);
 const TRUNCATED_VALUE = '[{"id":"5f0c';
 const ANIMAL_ID = backup.animals[0].id;
 
-async function createDamagedPhone(...keys: string[]) {
+async function createCorruptServices(...keys: string[]) {
   const services = createFakeServices();
   services.permissions.statuses.notifications = "granted";
   await importText(services, BACKUP_TEXT);
@@ -33,7 +33,7 @@ beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
 afterEach(() => jest.mocked(console.error).mockRestore());
 
 it("names a truncated value and writes nothing", async () => {
-  const { services } = await createDamagedPhone("animals");
+  const { services } = await createCorruptServices("animals");
   const storedValues = new Map(services.storage.values);
 
   await launchApp(services);
@@ -45,7 +45,7 @@ it("names a truncated value and writes nothing", async () => {
 });
 
 it("exports every stored value as it is", async () => {
-  const { services } = await createDamagedPhone("animals");
+  const { services } = await createCorruptServices("animals");
   await launchApp(services);
 
   await press(/^Export raw data/);
@@ -54,7 +54,7 @@ it("exports every stored value as it is", async () => {
 });
 
 it("opens the app when the value loads at another try", async () => {
-  const { services } = await createDamagedPhone("journal");
+  const { services } = await createCorruptServices("journal");
   await launchApp(services);
   services.storage.remove("journal");
 
@@ -64,7 +64,7 @@ it("opens the app when the value loads at another try", async () => {
 });
 
 it("sets nothing aside without confirmation", async () => {
-  const { services } = await createDamagedPhone("animals");
+  const { services } = await createCorruptServices("animals");
   await launchApp(services);
 
   await press(/^Set aside and import a backup/);
@@ -74,7 +74,7 @@ it("sets nothing aside without confirmation", async () => {
 });
 
 it("restores the records and reminders from a backup", async () => {
-  const { services, originalRecords } = await createDamagedPhone("animals");
+  const { services, originalRecords } = await createCorruptServices("animals");
   await launchApp(services);
 
   await setAside(services);
@@ -87,7 +87,7 @@ it("restores the records and reminders from a backup", async () => {
 });
 
 it("restores the events of an animal whose history fails to load later", async () => {
-  const { services, originalRecords } = await createDamagedPhone(`events/${ANIMAL_ID}`);
+  const { services, originalRecords } = await createCorruptServices(`events/${ANIMAL_ID}`);
   await launchApp(services, `/animal/${ANIMAL_ID}`);
 
   await setAside(services);
@@ -98,7 +98,10 @@ it("restores the events of an animal whose history fails to load later", async (
 });
 
 it("recovers from a second damaged value that the import meets", async () => {
-  const { services, originalRecords } = await createDamagedPhone("animals", `events/${ANIMAL_ID}`);
+  const { services, originalRecords } = await createCorruptServices(
+    "animals",
+    `events/${ANIMAL_ID}`,
+  );
   await launchApp(services);
   await setAside(services);
   await importBackup();
@@ -113,7 +116,7 @@ it("recovers from a second damaged value that the import meets", async () => {
 it.each(["settings", "terrariums", "animals", "events/breeding", "journal"])(
   "opens every tab without a backup after %s is set aside, and still exports the value",
   async (key) => {
-    const { services } = await createDamagedPhone(key);
+    const { services } = await createCorruptServices(key);
     await launchApp(services);
     await setAside(services);
 

@@ -1,4 +1,4 @@
-import { answerDialog, fillField, openTab, press } from "@test/app-driver";
+import { advanceTime, answerDialog, fillField, openTab, press } from "@test/app-driver";
 import { atlas, buildClutch, buildPairing, juno, zeus } from "@test/breeding-builders";
 import { launchBreeding, listReminderDates, readBreedingEvents } from "@test/breeding-driver";
 import { screen } from "expo-router/testing-library";
@@ -89,6 +89,7 @@ describe("No eggs this time", () => {
   it("is undone for the matings that it closed, and no others", async () => {
     const services = await launchBreeding("/breeding", [earlierPairing, pairing]);
     await press("No eggs this time, Juno");
+    await advanceTime(500);
     await press("Undo, Juno");
 
     expect(readBreedingEvents(services)).toEqual([earlierPairing, pairing]);

@@ -197,6 +197,16 @@ describe("the hatch form", () => {
     expect(readBreedingEvents(services)).toEqual([clutch]);
   });
 
+  it("adds only the hatchlings that it has not added before", async () => {
+    const services = await openHatch({ ...hatchedClutch, addedHatchlingCount: 5 });
+    await press("Increase Hatched");
+    await setSwitch("Add hatchlings as animals", true);
+    await press("Save");
+
+    expect(readHatchlings(services)).toHaveLength(1);
+    expect(readBreedingEvents(services)).toMatchObject([{ addedHatchlingCount: 6 }]);
+  });
+
   it("edits a hatch without adding animals", async () => {
     const services = await openHatch(hatchedClutch);
     await press("Increase Hatched");

@@ -85,6 +85,18 @@ describe("open illnesses", () => {
     expect(screen.queryByText("Mark resolved")).toBeNull();
   });
 
+  it("resolves one illness on a double tap", async () => {
+    await launchHealthRoute("", [
+      buildIllness(animal),
+      buildIllness(animal, { diagnosis: "Scale rot" }),
+    ]);
+
+    await press("Mark resolved: Scale rot");
+    await press("Mark resolved: Mites");
+
+    expect(screen.getAllByText("Mark resolved")).toHaveLength(1);
+  });
+
   it("shows three and counts the rest", async () => {
     await launchHealthRoute(
       "",

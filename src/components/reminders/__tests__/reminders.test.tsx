@@ -32,7 +32,7 @@ async function deliverWhileClosed(records: Transaction, now = "2027-01-10T19:30"
   return { services, delivered: services.reminders.listDelivered() as [Reminder, Reminder] };
 }
 
-async function respond(
+async function sendResponse(
   services: FakeServices,
   reminder: Reminder,
   action?: ReminderResponse["action"],
@@ -57,7 +57,7 @@ describe("a tap on a notification", () => {
     const { services, delivered } = await deliverWhileClosed({ savedAnimals: [juno, pip] });
     const app = await launchApp(services, `/animal/${juno.id}`);
 
-    await respond(services, delivered[1]);
+    await sendResponse(services, delivered[1]);
 
     expect(app.getPathname()).toBe(`/animal/${pip.id}`);
   });
@@ -71,7 +71,7 @@ describe("a tap on a notification", () => {
     });
     const app = await launchApp(services, url);
 
-    await respond(services, delivered[0]);
+    await sendResponse(services, delivered[0]);
 
     expect(app.getPathname()).toBe("/feeding");
     expect(router.canDismiss()).toBe(false);
@@ -97,7 +97,7 @@ describe("a tap on a notification", () => {
     await launchApp(services, "/animal/new");
     await fillField("Name", "Basil");
 
-    await respond(services, delivered[0]);
+    await sendResponse(services, delivered[0]);
     await answerDialog(services, "Keep editing");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Basil");
@@ -108,7 +108,7 @@ describe("a tap on a notification", () => {
     await launchApp(services, "/settings");
     jest.setSystemTime(new Date("2027-01-11T13:00:30"));
 
-    await respond(services, services.reminders.listDelivered().at(-1) as Reminder);
+    await sendResponse(services, services.reminders.listDelivered().at(-1) as Reminder);
 
     expect(listPendingIds(services)).toHaveLength(9);
   });
@@ -140,7 +140,7 @@ describe("the buttons of a notification", () => {
     const { services, delivered } = await deliverWhileClosed({ savedAnimals: [juno] });
     await launchApp(services);
 
-    await respond(services, delivered[0], "refused");
+    await sendResponse(services, delivered[0], "refused");
 
     expect(screen.getByText("Next feeding: Tomorrow 18:00")).toBeOnTheScreen();
     expect(listPendingIds(services)).toEqual(["feeding-2027-01-11T18:00"]);
@@ -150,8 +150,8 @@ describe("the buttons of a notification", () => {
     const { services, delivered } = await deliverWhileClosed({ savedAnimals: [juno] });
     await launchApp(services);
 
-    await respond(services, delivered[0], "ate");
-    await respond(services, delivered[0], "ate");
+    await sendResponse(services, delivered[0], "ate");
+    await sendResponse(services, delivered[0], "ate");
 
     expect(createStore(services).getCareEvents(juno.id)).toHaveLength(1);
     expect(screen.getByText("Nothing was logged")).toBeOnTheScreen();
@@ -162,7 +162,7 @@ describe("the buttons of a notification", () => {
     await launchApp(services);
     services.storage.failAfterWrites(0);
 
-    await respond(services, delivered[0], "ate");
+    await sendResponse(services, delivered[0], "ate");
 
     expect(screen.getByText("That could not be saved")).toBeOnTheScreen();
   });

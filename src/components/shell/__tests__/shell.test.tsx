@@ -1,7 +1,9 @@
 import { launchApp, press } from "@test/app-driver";
 import { buildAnimal } from "@test/builders";
 import { seedServices } from "@test/seed-services";
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 it("leads from an unknown route to Home", async () => {
   const app = await launchApp(seedServices(), "/unknown");
@@ -29,4 +31,31 @@ it("recovers from a render error on Try again", async () => {
   await press("Try again");
 
   expect(screen.getByText("No animals yet")).toBeOnTheScreen();
+});
+
+it("opens one form on a double tap", async () => {
+  const animal = buildAnimal();
+  const app = await launchApp(seedServices({ savedAnimals: [animal] }), `/animal/${animal.id}`);
+  const button = screen.getByRole("button", { name: "Log feeding" });
+
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+  await press("Save");
+
+  expect(app.getPathname()).toBe(`/animal/${animal.id}`);
+});
+
+it("presents a linked screen above an open form", async () => {
+  const [animal, linkedAnimal] = [buildAnimal(), buildAnimal()];
+  await launchApp(
+    seedServices({ savedAnimals: [animal, linkedAnimal] }),
+    `/animal/${animal.id}/log/weight`,
+  );
+
+  await act(async () => router.navigate(`/animal/${linkedAnimal.id}`));
+
+  const nativeScreens = screen.container.queryAll((node) => "stackPresentation" in node.props);
+  expect(nativeScreens.at(-1).props.stackPresentation).toBe(
+    Platform.OS === "ios" ? "modal" : "push",
+  );
 });

@@ -50,6 +50,14 @@ describe("weight form", () => {
     expect(screen.getByText("−1.5 g")).toBeOnTheScreen();
   });
 
+  it("asks to check the unit when grams are typed as kilograms", async () => {
+    await launchAnimalRoute("/log/weight", [buildWeight(animal, { grams: 1450 })], "kg");
+
+    await fillField("Weight", "950");
+
+    expect(screen.getByText("Check the unit")).toBeOnTheScreen();
+  });
+
   it.each(["g", "kg"])("keeps the grams when only the note is edited in %s", async (unit) => {
     const weight = buildWeight(animal, { grams: 453.59237 });
     const { loadEvents } = await launchAnimalRoute(`/event/${weight.id}`, [weight], unit);

@@ -26,7 +26,7 @@ it.each([
 it.each([
   ["", "g", "Enter a weight."],
   ["0", "g", "Enter a number above 0."],
-  ["heavy", "kg", "Enter a number above 0."],
+  ["heavy", "kg", "Use digits only, such as 12 or 1.5."],
   ["0.004", "g", "Enter a weight from 0.01 g to 1,000 kg."],
   ["1840", "kg", "Enter a weight from 0.01 g to 1,000 kg."],
   ["1.250", "g", "“1.250” could mean 1250 or 1.25. Type 1250 without a separator, or 1.25."],

@@ -13,7 +13,7 @@ export default defineConfig({
       testMatch: "screenshots.ts",
       use: { deviceScaleFactor: 2 },
     },
-    { name: "paint", testDir: "benchmarks", testMatch: "paint.ts", timeout: 600_000 },
+    { name: "paint", testDir: "benchmarks", testMatch: "paint.ts", timeout: 180_000 },
   ],
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -12,6 +12,11 @@ div:has(+ input[role="switch"]) {
   background-color: #fffdf8 !important;
 }
 
+/* The tab navigator stacks its unselected tabs behind the selected one, and a phone does not. */
+[aria-hidden="true"][style*="z-index: -1"] {
+  content-visibility: hidden;
+}
+
 :is(input, textarea):focus {
   outline: none;
 }

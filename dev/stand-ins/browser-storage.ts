@@ -2,6 +2,7 @@ import { createMemoryStorage } from "@test/fakes/memory-storage";
 import { clear, createStore, del, entries, set } from "idb-keyval";
 
 const database = createStore("mossback-storage", "values");
+const encoder = new TextEncoder();
 
 /** Serves reads from memory and writes through to IndexedDB, which keeps the order of writes. */
 export async function loadBrowserStorage() {
@@ -13,7 +14,7 @@ export async function loadBrowserStorage() {
     trim: memory.trim,
     set(key: string, value: string) {
       memory.set(key, value);
-      writtenByteCount += new Blob([key, value]).size;
+      writtenByteCount += encoder.encode(key + value).length;
       void set(key, value, database);
     },
     remove(key: string) {

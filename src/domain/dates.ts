@@ -9,6 +9,10 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const FUTURE_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
+function padNumber(value: number, length = 2): string {
+  return String(value).padStart(length, "0");
+}
+
 /**
  * Returns the instant of `date` at `time` in the current zone. A time that daylight saving skips
  * moves forward, and a repeated time resolves to its first occurrence.
@@ -29,11 +33,11 @@ export function toTimestamp(instant: Date): Timestamp {
 }
 
 export function toLocalDate(instant: Date): LocalDate {
-  return getTimestampDate(toTimestamp(instant));
+  return `${padNumber(instant.getFullYear(), 4)}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
 }
 
 export function toClockTime(instant: Date): ClockTime {
-  return getTimestampTime(toTimestamp(instant));
+  return `${padNumber(instant.getHours())}:${padNumber(instant.getMinutes())}`;
 }
 
 /** Returns the date at the offset that `timestamp` carries, whatever the current zone. */

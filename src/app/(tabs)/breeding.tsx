@@ -1,1 +1,10 @@
-export { BreedingScreen as default } from "@/components/breeding/breeding-screen";
+import { BreedingScreen } from "@/components/breeding/breeding-screen";
+import { PausableTab } from "@/components/shell/pausable-tab";
+
+export default function BreedingRoute() {
+  return (
+    <PausableTab>
+      <BreedingScreen />
+    </PausableTab>
+  );
+}

@@ -1,1 +1,10 @@
-export { FeedingScreen as default } from "@/components/feeding/feeding-screen";
+import { FeedingScreen } from "@/components/feeding/feeding-screen";
+import { PausableTab } from "@/components/shell/pausable-tab";
+
+export default function FeedingRoute() {
+  return (
+    <PausableTab>
+      <FeedingScreen />
+    </PausableTab>
+  );
+}

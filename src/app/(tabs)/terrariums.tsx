@@ -1,1 +1,10 @@
-export { TerrariumsScreen as default } from "@/components/terrariums/terrariums-screen";
+import { TerrariumsScreen } from "@/components/terrariums/terrariums-screen";
+import { PausableTab } from "@/components/shell/pausable-tab";
+
+export default function TerrariumsRoute() {
+  return (
+    <PausableTab>
+      <TerrariumsScreen />
+    </PausableTab>
+  );
+}

@@ -49,8 +49,9 @@ function BreedingEmptyState({ hasAnimals, logActions }: BreedingEmptyStateProps)
 
 export function BreedingScreen() {
   const { items, layCancellation } = useBreedingList();
-  const candidates = sortMotherCandidates(useAnimals());
-  const hasAnimals = candidates.length > 0;
+  const animals = useAnimals();
+  const candidateOptions = sortMotherCandidates(animals).map(createAnimalOption);
+  const hasAnimals = candidateOptions.length > 0;
   const { openMenu, sheetProps } = useActionMenu();
   const animalSheet = useSheet();
   const [eventType, setEventType] = useState<BreedingEvent["type"]>("mating");
@@ -88,7 +89,7 @@ export function BreedingScreen() {
       <OptionSheet
         controller={animalSheet}
         title={t(`breeding.actions.chooseAnimal.${eventType}`)}
-        options={candidates.map(createAnimalOption)}
+        options={candidateOptions}
         onSelect={(animalId) => openNewEventForm(animalId, eventType)}
       />
     </TabScreen>

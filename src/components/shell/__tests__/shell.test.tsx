@@ -1,4 +1,4 @@
-import { launchApp, press } from "@test/app-driver";
+import { launchApp, openTab, press } from "@test/app-driver";
 import { buildAnimal } from "@test/builders";
 import { seedServices } from "@test/seed-services";
 import { router } from "expo-router";
@@ -58,4 +58,14 @@ it("presents a linked screen above an open form", async () => {
   expect(nativeScreens.at(-1).props.stackPresentation).toBe(
     Platform.OS === "ios" ? "modal" : "push",
   );
+});
+
+it("shows a change from another tab on return", async () => {
+  await launchApp(seedServices({ savedAnimals: [buildAnimal()] }));
+  await openTab("Feeding");
+  await press("Ate, Juno");
+
+  await openTab("Animals");
+
+  expect(screen.getByRole("button", { name: "Juno, 17 Jan 18:00" })).toBeOnTheScreen();
 });

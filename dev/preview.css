@@ -17,6 +17,11 @@ div:has(+ input[role="switch"]) {
   content-visibility: hidden;
 }
 
+/* Tailwind's browser reset makes the text color of an empty input gray. */
+body :is(input, textarea):placeholder-shown {
+  color: var(--color-secondary);
+}
+
 :is(input, textarea):focus {
   outline: none;
 }

@@ -3,7 +3,6 @@ import { buildAnimal } from "@test/builders";
 import { seedServices } from "@test/seed-services";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Platform } from "react-native";
 
 it("leads from an unknown route to Home", async () => {
   const app = await launchApp(seedServices(), "/unknown");
@@ -46,6 +45,8 @@ it("opens one form on a double tap", async () => {
 });
 
 it("presents a linked screen above an open form", async () => {
+  // The router warns in development that it presents the screen as a modal.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   const [animal, linkedAnimal] = [buildAnimal(), buildAnimal()];
   await launchApp(
     seedServices({ savedAnimals: [animal, linkedAnimal] }),
@@ -55,9 +56,7 @@ it("presents a linked screen above an open form", async () => {
   await act(async () => router.navigate(`/animal/${linkedAnimal.id}`));
 
   const nativeScreens = screen.container.queryAll((node) => "stackPresentation" in node.props);
-  expect(nativeScreens.at(-1).props.stackPresentation).toBe(
-    Platform.OS === "ios" ? "modal" : "push",
-  );
+  expect(nativeScreens.at(-1).props.stackPresentation).toBe("modal");
 });
 
 it("shows a change from another tab on return", async () => {

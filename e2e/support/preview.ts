@@ -19,7 +19,9 @@ export async function openTab(page: Page, name: string) {
 }
 
 export async function fillField(page: Page, label: string, text: string) {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  // A control of the previous screen can have the same label until the navigation commits.
+  const inputs = page.locator("input, textarea").filter({ visible: true });
+  await page.getByLabel(label, { exact: true }).and(inputs).fill(text);
 }
 
 export function getPendingReminders(page: Page) {

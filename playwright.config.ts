@@ -26,6 +26,8 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
+    // A click can miss a row of a sheet that is still sliding in.
+    contextOptions: { reducedMotion: "reduce" },
     locale: "en-GB",
     timezoneId: "Europe/Berlin",
     launchOptions: { executablePath: findChromium() },

@@ -19,8 +19,9 @@ export function useSheet() {
     /** Use for an `action` that presents anything: iOS cannot present while it is dismissing. */
     closeAndRun(action: () => void) {
       setIsOpen(false);
-      if (Platform.OS === "ios") pendingActionRef.current = action;
-      else action();
+      // Android does not call `onDismiss`.
+      if (Platform.OS === "android") action();
+      else pendingActionRef.current = action;
     },
     handleDismiss() {
       const action = pendingActionRef.current;

@@ -90,7 +90,9 @@ export function BreedingScreen() {
         controller={animalSheet}
         title={t(`breeding.actions.chooseAnimal.${eventType}`)}
         options={candidateOptions}
-        onSelect={(animalId) => openNewEventForm(animalId, eventType)}
+        onSelect={(animalId) =>
+          animalSheet.closeAndRun(() => openNewEventForm(animalId, eventType))
+        }
       />
     </TabScreen>
   );

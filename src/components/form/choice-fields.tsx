@@ -84,7 +84,10 @@ export function SelectField<Draft extends FieldValues, Values>({
         title={label}
         options={options}
         selectedValue={field.value}
-        onSelect={field.onChange}
+        onSelect={(value) => {
+          field.onChange(value);
+          sheet.close();
+        }}
       />
     </>
   );

@@ -27,7 +27,7 @@ type OptionSheetProps = {
   title: string;
   options: readonly SheetOption[];
   selectedValue?: string;
-  /** Called once the sheet has closed. */
+  /** Must close the sheet. */
   onSelect(value: string): void;
 };
 
@@ -82,7 +82,7 @@ export function OptionSheet({
         leading={leading}
         trailing={value === selectedValue && <Icon name="check" tone="accent" />}
         hasDivider={!isLongList}
-        onPress={() => controller.closeAndRun(() => onSelect(value))}
+        onPress={() => onSelect(value)}
       />
     );
   }

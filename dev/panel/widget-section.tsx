@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 
 import { ListRow } from "@/components/ui/list-row";
 import { RowPanel, Section } from "@/components/ui/panel";
@@ -22,7 +22,7 @@ export function WidgetSection({ services }: { services: PreviewServices }) {
             titleVariant={index === 0 ? "subtitle" : "body"}
             titleTone={isOverdue ? "danger" : "primary"}
             value={dueText}
-            onPress={() => router.push(url.replace("tm:/", ""))}
+            onPress={() => router.push(url.replace("tm:/", "") as Href)}
           />
         ))}
       </RowPanel>

@@ -5,8 +5,8 @@ export type ClockTime = string;
 /** ISO 8601 with a UTC offset. */
 export type Timestamp = string;
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 const FUTURE_GRACE_PERIOD_MS = 5 * MINUTE_MS;
 
 function padNumber(value: number, length = 2): string {

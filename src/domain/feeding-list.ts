@@ -1,11 +1,11 @@
 import type { Animal } from "./animal";
-import { getTimestampDate, toLocalDate, type LocalDate } from "./dates";
+import { getTimestampDate, MINUTE_MS, toLocalDate, type LocalDate } from "./dates";
 import { compareByNextFeeding, getFeedingStatus, isDue } from "./feeding-status";
 
 export const FEEDING_SECTIONS = ["overdue", "today", "upcoming"] as const;
 
 /** A feeding night can pass midnight, but a tab that stays open must not offer Undo days later. */
-const MAX_SNAPSHOT_AGE_MS = 8 * 60 * 60_000;
+const MAX_SNAPSHOT_AGE_MS = 8 * 60 * MINUTE_MS;
 
 export type FeedingSection = (typeof FEEDING_SECTIONS)[number];
 

@@ -1,8 +1,7 @@
 import { observablePrimitive, type ObservablePrimitive } from "@legendapp/state";
 
+import { MINUTE_MS } from "@/domain/dates";
 import type { Device, Unsubscribe } from "@/services/device";
-
-const MINUTE_MS = 60_000;
 
 export type Clock = {
   /** Epoch milliseconds, updated every minute and on foreground. */

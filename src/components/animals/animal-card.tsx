@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
@@ -11,13 +10,11 @@ import { useAnimalSummary, type AnimalSummaryProps } from "./use-animal-summary"
 
 export function AnimalCard(props: AnimalSummaryProps) {
   const { animal, terrariumName } = props;
-  const { badge, refusalText, accessibilityLabel } = useAnimalSummary(props);
+  const { badge, refusalText, pressableProps } = useAnimalSummary(props);
   const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => router.navigate(`/animal/${animal.id}`)}
+      {...pressableProps}
       className="m-1.5 grow overflow-hidden rounded-panel border border-border bg-panel active:opacity-80"
     >
       <View className="h-32 bg-input">

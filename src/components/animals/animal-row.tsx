@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
@@ -10,13 +9,11 @@ import { useAnimalSummary, type AnimalSummaryProps } from "./use-animal-summary"
 
 export function AnimalRow(props: AnimalSummaryProps) {
   const { animal, terrariumName } = props;
-  const { badge, refusalText, accessibilityLabel } = useAnimalSummary(props);
+  const { badge, refusalText, pressableProps } = useAnimalSummary(props);
   const subtitle = joinDetails(animal.species, terrariumName);
   return (
     <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => router.navigate(`/animal/${animal.id}`)}
+      {...pressableProps}
       className="flex-row items-center gap-3 px-3.5 py-2.5 active:bg-input"
     >
       <AnimalAvatar animal={animal} />

@@ -1,3 +1,5 @@
+import { router } from "expo-router";
+
 import type { BadgeProps } from "@/components/ui/badge";
 import type { Animal } from "@/domain/animal";
 import { toLocalDate } from "@/domain/dates";
@@ -16,7 +18,7 @@ const STATUS_BADGES: Record<FeedingStatus["kind"], Omit<BadgeProps, "label">> = 
 
 export type AnimalSummaryProps = { animal: Animal; terrariumName?: string; now: Date };
 
-/** Returns what a card and a row both show of `animal`, and their screen reader label. */
+/** Returns what a card and a row both show of `animal`, and the props of their `Pressable`. */
 export function useAnimalSummary({ animal, terrariumName, now }: AnimalSummaryProps) {
   const formatter = useFormatter();
   const status = getFeedingStatus(animal, now);
@@ -34,5 +36,10 @@ export function useAnimalSummary({ animal, terrariumName, now }: AnimalSummaryPr
   const accessibilityLabel = [animal.name, animal.species, terrariumName, badge.label, refusalText]
     .filter(Boolean)
     .join(", ");
-  return { badge, refusalText, accessibilityLabel };
+  const pressableProps = {
+    role: "button" as const,
+    "aria-label": accessibilityLabel,
+    onPress: () => router.navigate(`/animal/${animal.id}`),
+  };
+  return { badge, refusalText, pressableProps };
 }

@@ -1,10 +1,11 @@
 import { indexById, type Collection } from "@/domain/collection";
+import { DAY_MS } from "@/domain/dates";
 import { areRemindersEqual, type Reminder } from "@/domain/reminder";
 import { isReminderObsolete } from "@/domain/reminder-plan";
 import type { Reminders } from "@/services/reminders";
 
 /** Android can defer the alarm of a rarely used app by a day. */
-const MAX_DELIVERY_DELAY_MS = 24 * 60 * 60_000;
+const MAX_DELIVERY_DELAY_MS = DAY_MS;
 /** A replacement that reaches Android after `fireAt` cancels the pending notification. */
 const MIN_REPLACEMENT_LEAD_MS = 2000;
 
